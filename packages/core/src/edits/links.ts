@@ -1,0 +1,31 @@
+import { Refusal } from '../api/errors';
+import { ENTITIES, linksTo, type Entity, type Values } from '../schemas/entities';
+import type { Draft } from './Draft';
+import type { RowSource } from './rows';
+import type { Writer } from './writer';
+
+/** `fields` with links to deleted rows made null, or null if the row went with a deleted parent. */
+export function resolveLinks(source: RowSource, entity: Entity, fields: Values): Values | null {
+  let resolved = fields;
+  for (const { field, to, onDelete } of ENTITIES[entity].links) {
+    const targetId = fields[field];
+    if (typeof targetId !== 'string') continue;
+    const target = to.map((name) => source.get(name, targetId)).find(Boolean);
+    if (!target) throw new Refusal('NOT_FOUND', { fields: { [field]: { kind: 'invalid' } } });
+    if (target.record) continue;
+    if (onDelete === 'delete') return null;
+    resolved = { ...resolved, [field]: null };
+  }
+  return resolved;
+}
+
+/** Leaves a tombstone, and no live row that links to it. */
+export function deleteWithCascade(draft: Draft, entity: Entity, id: string, writer: Writer) {
+  draft.put({ entity, id, record: null, deletedAt: writer.at, stamps: { row: writer.stamp } });
+  for (const link of linksTo(entity)) {
+    for (const row of draft.linking(link.entity, link.field, id)) {
+      if (link.onDelete === 'delete') deleteWithCascade(draft, row.entity, row.id, writer);
+      else if (row.record) draft.put({ ...row, record: { ...row.record, [link.field]: null } });
+    }
+  }
+}

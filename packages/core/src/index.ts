@@ -1,0 +1,16 @@
+// What every screen needs. A feature's own rules are a folder with an index, imported as
+// `@fourmost/core/<folder>`, so that they load with the feature.
+export * from './api/auth';
+export * from './api/errors';
+export * from './api/sync';
+export * from './edits';
+export * from './matrix/order';
+export * from './matrix/quadrants';
+export * from './schemas/entities';
+export * as field from './schemas/fields';
+export { NAME_MAX, NOTES_MAX, TITLE_MAX } from './schemas/fields';
+export * from './schemas/fitTitle';
+export * from './schemas/problems';
+export * from './schemas/records';
+export * from './schemas/user';
+export * from './time/days';
