@@ -1,0 +1,2 @@
+export * from './gestures';
+export * from './repeat';
