@@ -1,4 +1,4 @@
-import type { ApiError, Change, Save, SyncReply, SyncRequest, User } from '@fourmost/core';
+import type { ApiError, Change, Intent, Save, SyncReply, SyncRequest, User } from '@fourmost/core';
 
 /** Text under keys. No write of several keys is assumed to be atomic. */
 export interface KeyValueStore {
@@ -16,6 +16,8 @@ export interface FailedSave extends Save {
   id: string;
   error: ApiError;
   failedAt: string;
+  /** Later edits that needed what this one creates. A retry sends them after it. */
+  dependents: readonly Intent[];
 }
 
 export interface SyncStatus {
@@ -39,6 +41,12 @@ export interface SyncListener {
   onStatus(status: SyncStatus): void;
 }
 
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the call. */
+  after(ms: number, call: () => void): () => void;
+}
+
 export interface SyncEngineOptions {
   /** The account as of sign-in. A newer copy in the cache takes its place. */
   user: User;
@@ -47,6 +55,8 @@ export interface SyncEngineOptions {
   transport: Transport;
   listener: SyncListener;
   newId(): string;
+  /** The device's own by default. */
+  clock?: Clock;
 }
 
 export type SaveOutcome = { ok: true; undo: Save } | { ok: false; error: ApiError };
@@ -58,7 +68,8 @@ export interface SyncEngine {
   loadHistory(): Promise<void>;
   /**
    * Checks a save by the shared rules, tells the listener before it returns, and queues it.
-   * If one intent is refused, none applies. A form passes the `seen` of when it opened.
+   * If one intent is refused, none applies. A form passes the `seen` of when it opened;
+   * `SEEN_NOTHING` keeps whatever text the save replaces as another version.
    */
   save(save: Save, seen?: number): SaveOutcome;
   /** The account version that the user is looking at. */

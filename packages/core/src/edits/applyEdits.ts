@@ -9,7 +9,7 @@ import { placeOf, type RowSource } from './rows';
 import { writerOf, type Batch } from './writer';
 
 /** Edits that apply whole or not at all: an action, or a plain edit on its own. */
-type Unit = [Edit, ...Edit[]];
+export type Unit = [Edit, ...Edit[]];
 
 /**
  * The one place where edits change records: on the device, on the server and in the API fake.
@@ -30,7 +30,7 @@ export function applyEdits(source: RowSource, edits: readonly Edit[], batch: Bat
   return { results, rows: draft.rows };
 }
 
-function unitsOf(edits: readonly Edit[]) {
+export function unitsOf(edits: readonly Edit[]) {
   const units: Unit[] = [];
   for (const edit of edits) {
     const last = units.at(-1);
@@ -53,7 +53,7 @@ function applyUnit(before: RowSource, [first, ...rest]: Unit, batch: Batch) {
   }
   for (const edit of rest) applyEdit(after, edit, writerOf(edit, batch), user);
 
-  requireRoom(before, after, user.doNowLimit);
+  if (!batch.ignoresLimits) requireRoom(before, after, user.doNowLimit);
   return after.rows;
 }
 

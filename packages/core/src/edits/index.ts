@@ -2,5 +2,7 @@ export * from './applyEdits';
 export * from './deriveId';
 export * from './Draft';
 export * from './intents';
+export { linksIn } from './links';
+export * from './RowIndex';
 export * from './rows';
-export type { Batch } from './writer';
+export { SEEN_NOTHING, type Batch } from './writer';

@@ -1,5 +1,8 @@
 import {
+  ENTITIES,
   groupOf,
+  valuesOf,
+  type AnyRecord,
   type Entity,
   type FieldsOf,
   type ItemEntity,
@@ -18,6 +21,8 @@ export interface Intent {
 export interface Save {
   intents: Intent[];
   isAction?: boolean;
+  /** On an Undo that the engine has yet to complete from finished tasks: what it undoes. */
+  undoes?: string;
 }
 
 export const creating = <E extends ItemEntity>(
@@ -37,6 +42,20 @@ export const deleting = (entity: ItemEntity, id: string): Intent => ({
   id,
   op: 'delete',
   fields: {},
+});
+
+/** The fields of a record that an edit can set. */
+export function editableFields(entity: Entity, record: AnyRecord): Values {
+  const names = Object.keys(ENTITIES[entity].schema.shape);
+  return Object.fromEntries(names.map((name) => [name, valuesOf(record)[name]]));
+}
+
+/** Brings a record back as it was. */
+export const recreating = (entity: Entity, record: AnyRecord): Intent => ({
+  entity,
+  id: record.id,
+  op: 'create',
+  fields: { ...editableFields(entity, record), createdAt: record.createdAt },
 });
 
 /** Equality of JSON values, whatever order PostgreSQL gave their keys. */

@@ -4,12 +4,16 @@ import type { Draft } from './Draft';
 import type { RowSource } from './rows';
 import type { Writer } from './writer';
 
+/** The links that `fields` sets, each with the id that it points at. */
+export const linksIn = (entity: Entity, fields: Values) =>
+  ENTITIES[entity].links
+    .filter(({ field }) => typeof fields[field] === 'string')
+    .map((link) => ({ ...link, targetId: fields[link.field] as string }));
+
 /** `fields` with links to deleted rows made null, or null if the row went with a deleted parent. */
 export function resolveLinks(source: RowSource, entity: Entity, fields: Values): Values | null {
   let resolved = fields;
-  for (const { field, to, onDelete } of ENTITIES[entity].links) {
-    const targetId = fields[field];
-    if (typeof targetId !== 'string') continue;
+  for (const { field, to, onDelete, targetId } of linksIn(entity, fields)) {
     const target = to.map((name) => source.get(name, targetId)).find(Boolean);
     if (!target) throw new Refusal('NOT_FOUND', { fields: { [field]: { kind: 'invalid' } } });
     if (target.record) continue;

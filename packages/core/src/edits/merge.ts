@@ -3,7 +3,7 @@ import { buildRecord, newRow } from './buildRecord';
 import { deriveId } from './deriveId';
 import type { Draft } from './Draft';
 import type { Row, Stamp } from './rows';
-import { conflicts, wins, type Writer } from './writer';
+import { SEEN_NOTHING, conflicts, wins, type Writer } from './writer';
 
 /** Writes each of `fields` into a live row, unless a newer write that it did not know of holds it. */
 export function merge(draft: Draft, row: Row, fields: Values, writer: Writer) {
@@ -17,7 +17,7 @@ export function merge(draft: Draft, row: Row, fields: Values, writer: Writer) {
     const held = row.stamps?.[stampName] ?? row.stamps?.row;
     const isKeptText = field === ENTITIES[row.entity].keptText;
     if (isKeptText && value === current[field]) continue;
-    if (isKeptText && conflicts(writer, held)) {
+    if (isKeptText && held && (writer.seen === SEEN_NOTHING || conflicts(writer, held))) {
       keepLosingText(draft, current, wins(writer, held) ? current[field] : value, writer, held);
     }
     if (!wins(writer, held)) continue;

@@ -1,6 +1,9 @@
 import type { Edit } from '../api/sync';
 import type { Stamp } from './rows';
 
+/** The `seen` of an edit that keeps whatever text it replaces, even its own device's. */
+export const SEEN_NOTHING = 0;
+
 /** What is true of a whole batch of edits. Times are in milliseconds. */
 export interface Batch {
   userId: string;
@@ -11,6 +14,8 @@ export interface Batch {
   now: number;
   /** The sender's clock when it sent the batch. */
   sentAt: number;
+  /** For a device that redraws its queue: an edit stays in sight until the server has judged it. */
+  ignoresLimits?: boolean;
 }
 
 /** One edit's standing in a merge. */

@@ -1,0 +1,55 @@
+import { perQuadrant, type LimitedQuadrant } from '../matrix/quadrants';
+import { valuesOf, type Entity, type ItemEntity } from '../schemas/entities';
+import { linksIn } from './links';
+import { placeOf, rowKey, type Row, type RowSource } from './rows';
+
+const linksOf = ({ entity, record }: Row) => (record ? linksIn(entity, valuesOf(record)) : []);
+
+/** Rows in memory, indexed so that nothing an edit asks of them takes a scan. */
+export class RowIndex implements RowSource {
+  private readonly byKey = new Map<string, Row>();
+  private readonly byTarget = new Map<string, Set<Row>>();
+  private readonly open = perQuadrant(() => 0);
+
+  get rows() {
+    return [...this.byKey.values()];
+  }
+
+  get(entity: Entity, id: string) {
+    return this.byKey.get(rowKey(entity, id));
+  }
+
+  put(row: Row) {
+    const key = rowKey(row.entity, row.id);
+    this.unindex(this.byKey.get(key));
+    this.byKey.set(key, row);
+    const place = placeOf(row);
+    if (place) this.open[place] += 1;
+    for (const { targetId } of linksOf(row)) {
+      this.byTarget.set(targetId, (this.byTarget.get(targetId) ?? new Set<Row>()).add(row));
+    }
+  }
+
+  /** Forgets a row without leaving a tombstone. */
+  remove(entity: Entity, id: string) {
+    this.unindex(this.get(entity, id));
+    this.byKey.delete(rowKey(entity, id));
+  }
+
+  linking(entity: ItemEntity, field: string, targetId: string) {
+    return [...(this.byTarget.get(targetId) ?? [])].filter(
+      (row) => row.entity === entity && row.record && valuesOf(row.record)[field] === targetId,
+    );
+  }
+
+  openCount(quadrant: LimitedQuadrant) {
+    return this.open[quadrant];
+  }
+
+  private unindex(row: Row | undefined) {
+    if (!row) return;
+    const place = placeOf(row);
+    if (place) this.open[place] -= 1;
+    for (const { targetId } of linksOf(row)) this.byTarget.get(targetId)?.delete(row);
+  }
+}
