@@ -20,7 +20,7 @@ export function parseItemId(text: unknown) {
   return parsed.data;
 }
 
-interface CrudWrite extends Pick<Edit, 'entity' | 'op'> {
+export interface CrudWrite extends Pick<Edit, 'entity' | 'op'> {
   /** From the path. A create takes the body's, or a new one. */
   id?: string;
   body?: unknown;

@@ -1,0 +1,32 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import type { Context } from './config/context';
+import { handleErrors, notFound } from './middlewares/error.middleware';
+import { logRequests } from './middlewares/log.middleware';
+import { neverCache, securityHeaders } from './middlewares/security.middleware';
+import { apiRoutes } from './routes/api.routes';
+import { healthRoutes } from './routes/health.routes';
+import { webRoutes } from './routes/web.routes';
+
+// A reply is compressed once and read once, so speed is worth more than its last few percent.
+const FAST_COMPRESSION = {
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  threshold: '4kb',
+};
+
+export function createApp(context: Context) {
+  const { settings, logger, webRoot, appOrigins = [] } = context;
+  const allowApp = cors({ origin: [settings.PUBLIC_URL, ...appOrigins], maxAge: 7200 });
+
+  const app = express()
+    .set('trust proxy', settings.TRUSTED_PROXIES)
+    .disable('etag')
+    .use(logRequests(logger), securityHeaders(settings))
+    .use('/api', allowApp, neverCache, compression(FAST_COMPRESSION), apiRoutes(context))
+    .use('/health', neverCache, healthRoutes(context));
+  if (webRoot) app.use(compression(), webRoutes(webRoot));
+  return app.use(notFound, handleErrors(logger));
+}

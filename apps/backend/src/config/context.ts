@@ -1,0 +1,25 @@
+import type { Transporter } from 'nodemailer';
+import type { LiveUpdates } from '../sockets/sync.socket';
+import type { Database } from './database';
+import type { Logger } from './logger';
+import type { Settings } from './settings';
+
+/** What an entry point hands to the server. */
+export interface ServerOptions {
+  settings: Settings;
+  logger: Logger;
+  /** The folder of the exported web app. Without it only the API is served. */
+  webRoot?: string;
+  /** Origins other than the server's own whose pages may call the API. */
+  appOrigins?: (string | RegExp)[];
+  /** The clock that dates edits and versions. */
+  now?: () => number;
+}
+
+/** What routes and services work with. */
+export interface Context extends ServerOptions {
+  db: Database;
+  mailer: Transporter;
+  live: LiveUpdates;
+  now: () => number;
+}

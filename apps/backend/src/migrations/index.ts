@@ -1,0 +1,23 @@
+import type { Knex } from 'knex';
+import * as accounts from './001_accounts';
+import * as items from './002_items';
+
+// Imported by name, so that the production bundle holds them. They run in this order.
+const MIGRATIONS: Record<string, Knex.Migration> = {
+  '001_accounts': accounts,
+  '002_items': items,
+};
+
+const migrationSource: Knex.MigrationSource<[string, Knex.Migration]> = {
+  getMigrations: async () => Object.entries(MIGRATIONS),
+  getMigrationName: ([name]) => name,
+  getMigration: async ([, migration]) => migration,
+};
+
+export const migrate = (db: Knex) =>
+  db.transaction(async (trx) => {
+    // Knex's own lock fails a second instance that starts at the same time. This makes it wait.
+    await trx.raw(`select pg_advisory_xact_lock(hashtext('fourmost migrations'))`);
+    // During a rolling release, an older instance meets migrations that it does not know.
+    await trx.migrate.latest({ migrationSource, disableMigrationsListValidation: true });
+  });

@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import type { SignedInDevice } from '@fourmost/core';
+import { queryPrepared, type Database } from '../config/database';
+import { digest } from '../utils/digest';
+import { instantOf } from './columns';
+import { ACCOUNT, type Account } from './user.model';
+
+/** One signed-in device, with its account as the request found it. */
+export interface Session extends Account {
+  id: string;
+}
+
+const IS_LIVE = `last_used_at > now() - interval '90 days'`;
+
+const FIND = `
+  select sessions.id, ${ACCOUNT}, last_used_at < now() - interval '5 minutes' as "wasIdle"
+  from sessions join users on users.id = user_id
+  where token_hash = :hash and ${IS_LIVE}`;
+
+const LIST = `
+  select id, device_name as name, ${instantOf('last_used_at')} as "lastUsedAt",
+    id = :id as "isCurrent"
+  from sessions where user_id = :userId and ${IS_LIVE}
+  order by "isCurrent" desc, last_used_at desc`;
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(db: Database, userId: string, deviceName?: string) {
+  const token = randomBytes(32).toString('base64url');
+  await db('sessions').insert({
+    user_id: userId,
+    token_hash: digest(token),
+    device_name: deviceName || null,
+  });
+  return token;
+}
+
+/** Finds a token's session and keeps it alive, with at most one write in five minutes. */
+export async function resumeSession(db: Database, token: string): Promise<Session | undefined> {
+  const hash = digest(token);
+  const [session] = await queryPrepared<Session & { wasIdle: boolean }>(db, FIND, { hash });
+  if (session?.wasIdle) {
+    await db('sessions').where({ id: session.id }).update({ last_used_at: db.fn.now() });
+  }
+  return session;
+}
+
+export const listDevices = (db: Database, { id, user }: Session) =>
+  queryPrepared<SignedInDevice>(db, LIST, { id, userId: user.id });
+
+/** Deletes one of the user's sessions, or all of them, and returns the ids that went. */
+export async function deleteSessions(db: Database, userId: string, id?: string) {
+  const deleted = await db('sessions')
+    .where({ user_id: userId, ...(id && { id }) })
+    .delete()
+    .returning<{ id: string }[]>('id');
+  return deleted.map((session) => session.id);
+}
+
+export const pruneSessions = (db: Database) => db('sessions').whereRaw(`not ${IS_LIVE}`).delete();

@@ -1,0 +1,30 @@
+import path from 'node:path';
+import dotenv from 'dotenv';
+import { createLogger } from './config/logger';
+import { readSettings } from './config/settings';
+import { startServer } from './startServer';
+
+const logger = createLogger('info');
+
+async function main() {
+  dotenv.config({ quiet: true });
+  const settings = readSettings(process.env);
+  logger.level = settings.LOG_LEVEL;
+  const webRoot = path.resolve(__dirname, '../../mobile/dist');
+  const server = await startServer({ settings, logger, webRoot });
+
+  await new Promise((stop) => {
+    process.once('SIGINT', stop).once('SIGTERM', stop);
+    logger.info(`Fourmost is listening on port ${settings.PORT}.`);
+  });
+  logger.info('Stopping.');
+  await server.close();
+}
+
+main().then(
+  () => process.exit(0),
+  (error: NodeJS.ErrnoException) => {
+    process.stderr.write(`Fourmost cannot run. ${error.message || error.code}\n`);
+    process.exit(1);
+  },
+);

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createTransport } from 'nodemailer';
+import { createApp } from './app';
+import type { Context, ServerOptions } from './config/context';
+import { openDatabase } from './config/database';
+import { migrate } from './migrations';
+import { pruneHourly } from './services/pruning.service';
+import { openLiveUpdates } from './sockets/sync.socket';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+/** Longer than load balancers keep an idle connection, so that none reuses one as it closes. */
+const KEEP_ALIVE_MS = 65_000;
+const SMTP_TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 10_000, socketTimeout: 15_000 };
+
+/** Migrates, then listens. Production, development and tests all start here. */
+export async function startServer(options: ServerOptions) {
+  const { settings, logger } = options;
+  const db = openDatabase(settings, logger);
+  const mailer = createTransport(
+    { url: settings.SMTP_URL, ...SMTP_TIMEOUTS },
+    { from: settings.MAIL_FROM },
+  );
+  const live = openLiveUpdates(db, options);
+  const context: Context = { now: Date.now, ...options, db, mailer, live };
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
+  live.attach(server);
+  const stopPruning = pruneHourly(context);
+
+  /** Takes no new request, and gives those under way time to finish. */
+  async function close() {
+    stopPruning();
+    const sweep = setInterval(() => server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await live.close();
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    mailer.close();
+    await db.destroy();
+  }
+
+  try {
+    await migrate(db);
+    await once(server.listen(settings.PORT, settings.HOST), 'listening');
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { context, httpServer: server, close };
+}

@@ -1,0 +1,2 @@
+export type { AccountOptions, TestAccount } from './accounts';
+export { startTestServer, type TestServer, type TestServerOptions } from './server';
