@@ -1,10 +1,10 @@
 import { Refusal } from '../api/errors';
 import type { Edit } from '../api/sync';
-import { ENTITIES } from '../schemas/entities';
+import { ENTITIES, type Suggestion } from '../schemas/entities';
 import type { User } from '../schemas/user';
 import { newRow } from './buildRecord';
 import type { Draft } from './Draft';
-import { deleteWithCascade, resolveLinks } from './links';
+import { deleteWithCascade, requireSoundCopy, resolveLinks } from './links';
 import { merge } from './merge';
 import { parseCreate, parseUpdate } from './parseFields';
 import type { Row } from './rows';
@@ -35,18 +35,27 @@ function create(draft: Draft, edit: Edit, writer: Writer, user: User) {
     throw new Refusal('PRO_REQUIRED');
   }
 
+  requireSoundCopy(draft, id, parsed);
   const fields = resolveLinks(draft, entity, parsed);
   if (!fields) deleteWithCascade(draft, entity, id, writer);
   else if (row?.record) merge(draft, row, fields, writer);
   else draft.put(newRow(entity, id, fields, writer));
 }
 
+/** An approval has taken effect, so only its Undo, or someone who saw it, takes it back. */
+function missedApproval(row: Row, edit: Edit, writer: Writer) {
+  if (row.entity !== 'suggestion' || edit.actionId) return false;
+  const isApproved = (row.record as Suggestion).state === 'APPROVED';
+  return isApproved && conflicts(writer, row.stamps?.state);
+}
+
 function update(draft: Draft, edit: Edit, writer: Writer) {
   const parsed = parseUpdate(edit.entity, edit.fields);
   const row = draft.get(edit.entity, edit.id);
   if (!row) throw new Refusal('NOT_FOUND');
-  if (!row.record) return;
+  if (!row.record || missedApproval(row, edit, writer)) return;
 
+  requireSoundCopy(draft, edit.id, parsed);
   const fields = resolveLinks(draft, edit.entity, parsed);
   if (fields) merge(draft, row, fields, writer);
   else deleteWithCascade(draft, edit.entity, edit.id, writer);

@@ -1,5 +1,5 @@
 import { Refusal } from '../api/errors';
-import { ENTITIES, linksTo, type Entity, type Values } from '../schemas/entities';
+import { ENTITIES, linksTo, type Entity, type Note, type Values } from '../schemas/entities';
 import type { Draft } from './Draft';
 import type { RowSource } from './rows';
 import type { Writer } from './writer';
@@ -23,12 +23,23 @@ export function resolveLinks(source: RowSource, entity: Entity, fields: Values):
   return resolved;
 }
 
-/** Leaves a tombstone, and no live row that links to it. */
+/** A note is a copy from its start or never, and no copy has copies of its own. */
+export function requireSoundCopy(source: RowSource, noteId: string, { conflictOf }: Values) {
+  if (typeof conflictOf !== 'string') return;
+  const noteAt = (id: string) => source.get('note', id)?.record as Note | null | undefined;
+  const note = noteAt(noteId);
+  if ((note && note.conflictOf !== conflictOf) || noteAt(conflictOf)?.conflictOf) {
+    throw new Refusal('INVALID', { fields: { conflictOf: { kind: 'invalid' } } });
+  }
+}
+
+/** Leaves a tombstone, and no live row that links to it. Nothing links to what goes with it. */
 export function deleteWithCascade(draft: Draft, entity: Entity, id: string, writer: Writer) {
-  draft.put({ entity, id, record: null, deletedAt: writer.at, stamps: { row: writer.stamp } });
+  const tombstone = { record: null, deletedAt: writer.at, stamps: { row: writer.stamp } };
+  draft.put({ entity, id, ...tombstone });
   for (const link of linksTo(entity)) {
     for (const row of draft.linking(link.entity, link.field, id)) {
-      if (link.onDelete === 'delete') deleteWithCascade(draft, row.entity, row.id, writer);
+      if (link.onDelete === 'delete') draft.put({ entity: row.entity, id: row.id, ...tombstone });
       else if (row.record) draft.put({ ...row, record: { ...row.record, [link.field]: null } });
     }
   }

@@ -1,0 +1,2 @@
+export { FakeAccount } from './FakeAccount';
+export { FakeApi } from './FakeApi';

@@ -1,0 +1,2 @@
+export { TestDevice } from './TestDevice';
+export { VirtualTime, settle } from './VirtualTime';
