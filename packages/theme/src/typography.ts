@@ -23,6 +23,7 @@ export const typography = {
   row: face('medium', 13, 18),
   label: face('medium', 12, 17),
   caption: face('regular', 12, 17),
+  tab: face('medium', 11, 16),
   micro: face('regular', 11, 16),
   section: { ...face('semibold', 12, 17), letterSpacing: 0.5, textTransform: 'uppercase' },
 } as const;

@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ThemeProvider } from './components/common/ThemeProvider';
+import { FONT_FILES } from './config/fonts';
+import { useDeviceEvents } from './hooks/useDeviceEvents';
+import { useLanguage } from './hooks/useLanguage';
+import { ServicesContext } from './hooks/useServices';
+import { useAppSelector } from './hooks/useStore';
+import { Navigation } from './navigation/Navigation';
+import type { Services } from './services/createServices';
+import { createStore } from './store/createStore';
+
+/** Draws nothing, and so leaves the splash up, until the first screen can be drawn whole. */
+function Screens() {
+  useDeviceEvents();
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const hasLanguage = useLanguage();
+  const phase = useAppSelector((state) => state.session.phase);
+  if (phase === 'starting' || !hasLanguage || !(hasFonts || fontError)) return null;
+  return <Navigation />;
+}
+
+export function App({ services }: { services: Services }) {
+  const [store] = useState(() => createStore(services));
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemeProvider>
+              <Screens />
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </ServicesContext>
+  );
+}

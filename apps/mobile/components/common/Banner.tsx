@@ -1,0 +1,54 @@
+import { radius, size, space, tint, type ColorName } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  icon: LucideIcon;
+  message: string;
+  color?: ColorName;
+  /** Makes the whole banner a button. */
+  onPress?(): void;
+  /** Buttons of its own, for a banner without `onPress`. */
+  trailing?: ReactNode;
+}
+
+export function Banner({ icon, message, color = 'primary', onPress, trailing }: BannerProps) {
+  const style = [styles.banner, { backgroundColor: tint(useColors()[color]) }];
+  const content = (
+    <>
+      <Icon icon={icon} color={color} />
+      <Text variant={onPress ? 'bodyStrong' : 'row'} color={color} fills style={styles.message}>
+        {message}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable label={message} onPress={onPress} style={style}>
+      {content}
+      <Icon icon={ChevronRight} color={color} />
+    </Touchable>
+  ) : (
+    <View role={color === 'danger' ? 'alert' : 'status'} style={style}>
+      {content}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+  },
+  message: { paddingVertical: space.sm },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Question } from '../../hooks/useFeedback';
+import { Button, ButtonRow } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+interface ConfirmDialogProps extends Question {
+  onAnswer(confirmed: boolean): void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onAnswer,
+  children,
+  ...head
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog {...head} onClose={() => onAnswer(false)}>
+      {children}
+      <Text color="muted">{message}</Text>
+      <ButtonRow>
+        {cancelLabel !== null && (
+          <Button
+            variant="outline"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+        )}
+        <Button
+          variant={head.color === 'danger' ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => onAnswer(true)}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}

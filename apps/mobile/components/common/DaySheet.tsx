@@ -1,0 +1,77 @@
+import { addDays, field, mondayOf, type Day } from '@fourmost/core';
+import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useDates } from '../../hooks/useDates';
+import { useForm } from '../../hooks/useForm';
+import { Button } from './Button';
+import { RowCard } from './Card';
+import { DateTimeInput } from './DateTimeInput';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+interface DaySheetProps {
+  title: string;
+  value: Day | null;
+  /** Called after `onClose`. Null takes the date away. */
+  onPick(day: Day | null): void;
+  onClose(): void;
+}
+
+const schema = z.object({ day: field.day });
+
+/** Quick choices, and the date picker for any other day. */
+export function DaySheet({ title, value, onPick, onClose }: DaySheetProps) {
+  const { t } = useTranslation();
+  const { today, full } = useDates();
+  function pick(day: Day | null) {
+    onClose();
+    onPick(day);
+  }
+  const form = useForm({
+    schema,
+    initialValues: { day: value ?? today },
+    onSubmit: ({ day }) => pick(day),
+  });
+  const choices = [
+    { name: 'today', icon: Sun, day: today },
+    { name: 'tomorrow', icon: Sunrise, day: addDays(today, 1) },
+    { name: 'nextWeek', icon: CalendarArrowUp, day: addDays(mondayOf(today), 7) },
+  ] as const;
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <RowCard>
+        {choices.map(({ name, icon, day }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`common.dates.${name}`)}
+            value={full(day)}
+            trailing={null}
+            onPress={() => pick(day)}
+          />
+        ))}
+        {value && (
+          <ListRow
+            icon={CalendarOff}
+            title={t('common.dates.none')}
+            trailing={null}
+            onPress={() => pick(null)}
+          />
+        )}
+      </RowCard>
+      <DateTimeInput
+        mode="date"
+        label={t('common.dates.other')}
+        value={form.values.day}
+        error={form.errors.day}
+        onChange={(day) => form.set({ day })}
+      />
+      <Button label={t('common.dates.use')} onPress={form.submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { radius, space, type ColorName } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
+import { IconBadge } from './IconBadge';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface DialogProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. For a plain question, use `useFeedback().confirm`. */
+export function Dialog({ icon, color, title, onClose, children }: DialogProps) {
+  const styles = useStyles();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Scrim onPress={onClose} />
+      <View style={styles.centre}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.head}>
+            <IconBadge icon={icon} color={color} size={44} />
+            <Text heading={2} variant="dialogTitle" style={styles.title}>
+              {title}
+            </Text>
+          </View>
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '88%',
+    backgroundColor: colors.card,
+    borderRadius: radius.dialog,
+  },
+  content: { gap: space.lg, padding: space.xl },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+}));

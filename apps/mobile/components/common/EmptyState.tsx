@@ -1,0 +1,46 @@
+import { space, type ColorName } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  title: string;
+  message: string;
+  action?: ComponentProps<typeof Button>;
+}
+
+/** For an empty, failed or offline screen: why, and what to do next. */
+export function EmptyState({ icon, color, title, message, action }: EmptyStateProps) {
+  return (
+    <View style={styles.state}>
+      <IconBadge icon={icon} color={color} size={72} />
+      <Text heading={2} variant="dialogTitle" centered style={styles.spaced}>
+        {title}
+      </Text>
+      <Text color="muted" centered>
+        {message}
+      </Text>
+      {action && <Button {...action} style={[styles.spaced, styles.action]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 380,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xxl,
+  },
+  spaced: { maxWidth: '100%', marginTop: space.md },
+  action: { paddingHorizontal: space.xxl },
+});

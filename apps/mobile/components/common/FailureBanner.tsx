@@ -1,0 +1,7 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Banner } from './Banner';
+
+/** A failure that belongs to no one field. Draws nothing without a message. */
+export function FailureBanner({ message }: { message: string | null | undefined }) {
+  return message ? <Banner icon={CircleAlert} color="danger" message={message} /> : null;
+}

@@ -1,0 +1,57 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import {
+  FeedbackContext,
+  type Feedback,
+  type FullQuestion,
+  type Notice,
+  type Question,
+} from '../../hooks/useFeedback';
+import { ConfirmDialog } from './ConfirmDialog';
+import { FullDialog } from './FullDialog';
+import { NoticeBar } from './NoticeBar';
+
+interface Asked {
+  question: Question | FullQuestion;
+  resolve(confirmed: boolean): void;
+}
+
+export function FeedbackProvider({ children }: { children: ReactNode }) {
+  const [notice, setNotice] = useState<(Notice & { serial: number }) | null>(null);
+  const [[asked], setQuestions] = useState<Asked[]>([]);
+
+  const feedback = useMemo<Feedback>(() => {
+    const ask = (question: Asked['question']) =>
+      new Promise<boolean>((resolve) =>
+        setQuestions((waiting) => [...waiting, { question, resolve }]),
+      );
+    return {
+      notify: (next) => setNotice((shown) => ({ ...next, serial: (shown?.serial ?? 0) + 1 })),
+      confirm: ask,
+      confirmLater: ask,
+    };
+  }, []);
+
+  function answer(confirmed: boolean) {
+    setQuestions((waiting) => waiting.filter((other) => other !== asked));
+    asked?.resolve(confirmed);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <Portal.Host>
+        {children}
+        <NoticeBar
+          notice={notice}
+          onDismiss={() => setNotice((shown) => (shown === notice ? null : shown))}
+        />
+        {asked &&
+          ('full' in asked.question ? (
+            <FullDialog {...asked.question} onAnswer={answer} />
+          ) : (
+            <ConfirmDialog {...asked.question} onAnswer={answer} />
+          ))}
+      </Portal.Host>
+    </FeedbackContext>
+  );
+}

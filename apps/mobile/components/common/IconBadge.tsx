@@ -1,0 +1,41 @@
+import { radius, tint, type ColorName } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+
+export function TintedCircle({
+  size,
+  color,
+  children,
+}: {
+  size: number;
+  color: ColorName;
+  children: ReactNode;
+}) {
+  const backgroundColor = tint(useColors()[color]);
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      {children}
+    </View>
+  );
+}
+
+interface IconBadgeProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+}
+
+export function IconBadge({ icon, size = 36, color = 'primary' }: IconBadgeProps) {
+  return (
+    <TintedCircle size={size} color={color}>
+      <Icon icon={icon} size={Math.round(size * 0.47)} color={color} />
+    </TintedCircle>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+});

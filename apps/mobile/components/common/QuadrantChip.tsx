@@ -1,0 +1,15 @@
+import type { Quadrant } from '@fourmost/core';
+import { useTranslation } from 'react-i18next';
+import { Chip } from './Chip';
+import { QUADRANT_ICONS } from './quadrantIcons';
+
+export function QuadrantChip({ quadrant }: { quadrant: Quadrant }) {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      icon={QUADRANT_ICONS[quadrant]}
+      color={quadrant}
+      label={t(`common.quadrants.${quadrant}`)}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { size, space } from '@fourmost/theme';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlacement } from '../../hooks/usePlacement';
+import { useColors } from '../../hooks/useTheme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  children: ReactNode;
+  /** The main action. It stays in sight, above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls and pads itself, such as a long list. */
+  scrolls?: boolean;
+  /** How far the content spreads in a wide window. */
+  width?: 'form' | 'page' | 'full';
+}
+
+/** The frame of every screen: header, safe areas, keyboard and scrolling. */
+export function Screen({
+  title,
+  children,
+  footer,
+  scrolls = true,
+  width = 'page',
+  ...header
+}: ScreenProps) {
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const placement = usePlacement();
+  const frame = {
+    backgroundColor: useColors().page,
+    paddingTop: title === undefined ? top : 0,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: placement === 'tab' ? 0 : bottom,
+  };
+  const column = [styles.column, styles[width]];
+
+  return (
+    <View
+      role={placement === 'panel' ? 'complementary' : 'main'}
+      aria-label={title}
+      style={[styles.fill, frame]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && <ScreenHeader title={title} {...header} />}
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {!!footer && <View style={[column, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  form: { maxWidth: size.form },
+  page: { maxWidth: size.page },
+  full: {},
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+});

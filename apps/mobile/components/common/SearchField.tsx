@@ -1,0 +1,31 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+export function SearchField(
+  props: TextFieldProps & { value: string; onChangeText(text: string): void },
+) {
+  const { t } = useTranslation();
+  const clear = (
+    <IconButton
+      icon={X}
+      color="muted"
+      label={t('common.clear')}
+      onPress={() => props.onChangeText('')}
+    />
+  );
+  return (
+    <TextField
+      labelInside
+      icon={Search}
+      role="searchbox"
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={props.value !== '' && clear}
+      {...props}
+    />
+  );
+}

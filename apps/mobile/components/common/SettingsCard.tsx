@@ -1,0 +1,39 @@
+import { space, type ColorName } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RowCard } from './Card';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+
+interface SettingsCardProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  title: string;
+  children: ReactNode;
+}
+
+/** Rows under a title and a coloured icon. */
+export function SettingsCard({ icon, color, title, children }: SettingsCardProps) {
+  return (
+    <RowCard role="group" aria-label={title}>
+      <View style={styles.head}>
+        <IconBadge icon={icon} color={color} size={32} />
+        <Text heading={2} variant="cardTitle" fills>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingLeft: space.lg,
+  },
+});

@@ -1,0 +1,75 @@
+import { radius, space } from '@fourmost/theme';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
+import { themedStyles } from '../../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** False for content that scrolls and pads itself. The sheet is then as tall as it may be. */
+  scrolls?: boolean;
+}
+
+/** Choices at the foot of a phone, or in the middle of a wide window. Open while mounted. */
+export function Sheet({ title, onClose, children, scrolls = true }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { isWide } = useLayout();
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Scrim onPress={onClose} />
+      <View style={[styles.stage, isWide && styles.wideStage]}>
+        <View
+          style={[
+            styles.sheet,
+            isWide ? styles.floating : { paddingBottom: bottom },
+            !scrolls && styles.tall,
+          ]}
+        >
+          <View style={styles.head}>
+            <Text heading={2} variant="dialogTitle" fills numberOfLines={3}>
+              {title}
+            </Text>
+            <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />
+          </View>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideStage: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 480,
+    maxHeight: '88%',
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
+  },
+  floating: { borderRadius: radius.pill },
+  tall: { height: 640 },
+  head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  content: { gap: space.md, padding: space.lg, paddingTop: 0 },
+}));

@@ -1,0 +1,120 @@
+import { fonts, radius, size, space, typography } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Shows the label inside the empty field, where the screen makes its meaning plain. */
+  labelInside?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function FieldError({ children }: { children: string | undefined }) {
+  return children ? (
+    <Text role="alert" variant="label" color="danger">
+      {children}
+    </Text>
+  ) : null;
+}
+
+export function TextField({
+  label,
+  labelInside,
+  error,
+  hint,
+  icon,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      {!labelInside && (
+        <Text aria-hidden variant="row">
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon icon={icon} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholder={labelInside ? label : undefined}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.primary}
+          keyboardAppearance={scheme}
+          {...input}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </View>
+      <FieldError>{error}</FieldError>
+      {!error && !!hint && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: space.xs + 2 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 1,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  icon: { paddingLeft: space.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    fontFamily: fonts.regular,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: space.md,
+    lineHeight: typography.input.lineHeight,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,117 @@
+import type { Quadrant } from '@fourmost/core';
+import { radius, size, space } from '@fourmost/theme';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useSlots } from '../../hooks/useRecords';
+import { useAppSelector } from '../../hooks/useStore';
+import { themedStyles } from '../../hooks/useTheme';
+import { Icon } from '../common/Icon';
+import { Skeleton } from '../common/Skeleton';
+import { slotsText } from '../common/SlotMeter';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { QuadrantGauge } from '../tasks/QuadrantGauge';
+import { TaskRow } from '../tasks/TaskRow';
+import { useQuadrantTasks } from './useQuadrantTasks';
+import { useRowsBelow } from './useRowsBelow';
+
+/** Later can hold thousands. The rest are in its full list. */
+const LATER_ROWS = 8;
+
+export const QuadrantCard = memo(function QuadrantCard({
+  quadrant,
+  projectId,
+}: {
+  quadrant: Quadrant;
+  projectId?: string;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const { count, limit } = useSlots(quadrant);
+  const hasData = useAppSelector((state) => state.sync.hasData);
+  const tasks = useQuadrantTasks(quadrant, projectId);
+  const drawn = useMemo(
+    () => (quadrant === 'LATER' ? tasks.slice(0, LATER_ROWS) : tasks),
+    [quadrant, tasks],
+  );
+  const { below, onLayout, onScroll, onRowLayout } = useRowsBelow(drawn, tasks.length, size.touch);
+
+  const name = t(`common.quadrants.${quadrant}`);
+  const share = projectId && t('matrix.inProject', { count: tasks.length });
+  const more = t('matrix.more', { count: below });
+  const openList = () => navigation.navigate('Quadrant', { quadrant, projectId });
+
+  return (
+    <View role="group" aria-label={name} style={styles.card}>
+      <Touchable
+        label={[`${name} ${slotsText(count, limit)}`, share].filter(Boolean).join(', ')}
+        onPress={openList}
+      >
+        <QuadrantGauge isHead quadrant={quadrant} title={name} caption={share} />
+      </Touchable>
+      <ScrollView
+        nestedScrollEnabled
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onLayout={onLayout}
+        onScroll={onScroll}
+        contentContainerStyle={styles.rows}
+      >
+        {drawn.map((task) => (
+          <View key={task.id} style={styles.row} onLayout={(event) => onRowLayout(task.id, event)}>
+            <TaskRow task={task} compact={!isWide} />
+          </View>
+        ))}
+        {tasks.length === 0 &&
+          (hasData ? (
+            <Text variant="caption" color="muted" centered style={styles.meaning}>
+              {t(`common.quadrantMeanings.${quadrant}`)}
+            </Text>
+          ) : (
+            <Skeleton />
+          ))}
+      </ScrollView>
+      {below > 0 && (
+        <Touchable label={`${more}, ${name}`} onPress={openList} style={styles.foot}>
+          <Text variant="label" color={quadrant} fills>
+            {more}
+          </Text>
+          <Icon icon={ChevronRight} size={16} color={quadrant} />
+        </Touchable>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
+  rows: { flexGrow: 1 },
+  row: { borderBottomWidth: 1, borderColor: colors.divider },
+  meaning: { marginVertical: 'auto', padding: space.lg },
+  foot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm + 2,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+/** A row whose text is all in sight counts as seen, even if its padding is cut. */
+const PADDING = 6;
+
+/** Counts the rows of a scrolling list that lie below its visible part, or under its foot. */
+export function useRowsBelow(drawn: readonly { id: string }[], total: number, footHeight: number) {
+  const measured = useRef({ heights: new Map<string, number>(), viewport: 0, offset: 0 });
+  const [below, setBelow] = useState(0);
+
+  const recount = useCallback(() => {
+    const { heights, viewport, offset } = measured.current;
+    // A covered screen measures nothing.
+    if (viewport === 0) return;
+    let bottom = -offset - PADDING;
+    const bottoms = drawn.map(({ id }) => (bottom += heights.get(id) ?? footHeight));
+    const allFit = drawn.length === total && bottom <= viewport;
+    setBelow(allFit ? 0 : total - bottoms.filter((edge) => edge <= viewport - footHeight).length);
+  }, [drawn, footHeight, total]);
+
+  useEffect(recount, [recount]);
+
+  return {
+    below,
+    onLayout({ nativeEvent }: LayoutChangeEvent) {
+      measured.current.viewport = nativeEvent.layout.height;
+      recount();
+    },
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      measured.current.offset = nativeEvent.contentOffset.y;
+      recount();
+    },
+    onRowLayout(id: string, { nativeEvent }: LayoutChangeEvent) {
+      measured.current.heights.set(id, nativeEvent.layout.height);
+      recount();
+    },
+  };
+}

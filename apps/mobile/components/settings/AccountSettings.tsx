@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../hooks/useRecords';
+import { ListRow } from '../common/ListRow';
+import { SettingsCard } from '../common/SettingsCard';
+
+export function AccountSettings() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SettingsCard icon={ShieldCheck} color="success" title={t('settings.account')}>
+      <ListRow icon={AtSign} title={useUser().email} />
+      <ListRow
+        icon={KeyRound}
+        title={t('settings.password.title')}
+        onPress={() => navigation.navigate('ChangePassword')}
+      />
+      <ListRow
+        icon={MonitorSmartphone}
+        title={t('settings.devices.title')}
+        onPress={() => navigation.navigate('Devices')}
+      />
+    </SettingsCard>
+  );
+}

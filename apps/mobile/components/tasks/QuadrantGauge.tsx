@@ -1,0 +1,61 @@
+import type { Quadrant } from '@fourmost/core';
+import { radius, space, tint } from '@fourmost/theme';
+import { StyleSheet, View } from 'react-native';
+import { useSlots } from '../../hooks/useRecords';
+import { useColors } from '../../hooks/useTheme';
+import { Icon } from '../common/Icon';
+import { QUADRANT_ICONS } from '../common/quadrantIcons';
+import { SlotMeter, slotsText } from '../common/SlotMeter';
+import { Text } from '../common/Text';
+
+interface QuadrantGaugeProps {
+  quadrant: Quadrant;
+  title: string;
+  /** A second line, such as a project's share of the count. */
+  caption?: string;
+  /** As the head of a quadrant's card: square and tight. */
+  isHead?: boolean;
+}
+
+/** How full a quadrant is, in its own colour. */
+export function QuadrantGauge({ quadrant, title, caption, isHead }: QuadrantGaugeProps) {
+  const { count, limit } = useSlots(quadrant);
+  const backgroundColor = tint(useColors()[quadrant]);
+  return (
+    <View style={[styles.gauge, isHead && styles.head, { backgroundColor }]}>
+      <View style={styles.line}>
+        <Icon icon={QUADRANT_ICONS[quadrant]} size={16} color={quadrant} />
+        <Text variant="bodyStrong" color={quadrant} fills>{`${title} `}</Text>
+        <Text variant="bodyStrong" color={quadrant} style={styles.counter}>
+          {slotsText(count, limit)}
+        </Text>
+      </View>
+      {(isHead || quadrant !== 'LATER') && (
+        <SlotMeter quadrant={quadrant} count={count} limit={limit} />
+      )}
+      {!!caption && (
+        <Text variant="micro" color={quadrant}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: {
+    minHeight: 56,
+    justifyContent: 'center',
+    gap: space.xs + 2,
+    padding: space.md,
+    borderRadius: radius.card,
+  },
+  head: {
+    minHeight: 0,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.sm + 1,
+    borderRadius: 0,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  counter: { flexShrink: 0 },
+});

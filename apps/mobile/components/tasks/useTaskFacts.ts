@@ -1,0 +1,52 @@
+import type { Task } from '@fourmost/core';
+import type { ColorName } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Folder from 'lucide-react-native/icons/folder';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Repeat from 'lucide-react-native/icons/repeat';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../hooks/useDates';
+import { useRecord } from '../../hooks/useRecords';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectStepsOf } from '../../store/selectors/records';
+
+interface Fact {
+  icon: LucideIcon;
+  text: string;
+  color?: ColorName;
+}
+
+/** What a row says under a task's title, most pressing first. */
+export function useTaskFacts(task: Task, withProject: boolean) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const project = useRecord('project', withProject ? task.projectId : null);
+  const progress = useAppSelector((state) => {
+    const steps = selectStepsOf(state, task.id);
+    return steps.length > 0 && `${steps.filter((step) => step.done).length}/${steps.length}`;
+  });
+
+  const facts: Fact[] = [];
+  if (task.status === 'OPEN' && task.dueDate) {
+    const text = dates.short(task.dueDate);
+    facts.push(
+      task.dueDate < dates.today
+        ? { icon: CircleAlert, text, color: 'danger' }
+        : { icon: task.repeat ? Repeat : Calendar, text },
+    );
+  }
+  if (task.status === 'OPEN' && task.waitingFor) {
+    facts.push({
+      icon: Hourglass,
+      text: t('tasks.waitingFor', { quadrant: t(`common.quadrants.${task.waitingFor}`) }),
+    });
+  }
+  if (progress) facts.push({ icon: ListChecks, text: progress });
+  if (task.delegateTo) facts.push({ icon: User, text: task.delegateTo });
+  if (project) facts.push({ icon: Folder, text: project.name });
+  return facts;
+}

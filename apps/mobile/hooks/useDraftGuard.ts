@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from './useFeedback';
+import { useUnloadWarning } from './useUnloadWarning';
+
+/** Asks before a screen with unsaved input is left. Returns the way to leave once it is saved. */
+export function useDraftGuard(hasDraft: boolean) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+  const isSaved = useRef(false);
+
+  useUnloadWarning(hasDraft);
+  usePreventRemove(hasDraft, async ({ data }) => {
+    const mayLeave =
+      isSaved.current ||
+      (await confirm({
+        icon: FilePen,
+        color: 'danger',
+        title: t('common.draft.title'),
+        message: t('common.draft.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.draft.keep'),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return function leaveSaved(leave = () => navigation.goBack()) {
+    isSaved.current = true;
+    leave();
+  };
+}

@@ -1,0 +1,59 @@
+import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
+import { PlacementContext } from '../hooks/usePlacement';
+import { themedStyles } from '../hooks/useTheme';
+import { ROUTES } from './routes';
+import type { Stack } from './Stack';
+import { TabBar } from './TabBar';
+
+export type StackLayoutProps = Parameters<
+  NonNullable<ComponentProps<typeof Stack.Navigator>['layout']>
+>[0];
+
+const isPanel = ({ name }: { name: string }) => ROUTES[name]?.isPanel;
+
+/** The stack in a wide window: a rail, the last whole screen, and the top panel beside it. */
+export function Panes({ state, descriptors, navigation }: StackLayoutProps) {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const [tabs] = state.routes;
+  const top = state.routes.at(-1);
+  const main = isWide ? state.routes.filter((route) => !isPanel(route)).at(-1) : top;
+
+  return (
+    <View style={styles.panes}>
+      {isWide && tabs?.name === 'Tabs' && (
+        <TabBar
+          isRail
+          current={getFocusedRouteNameFromRoute(tabs) ?? 'Matrix'}
+          onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
+        />
+      )}
+      {state.routes.map((route) => (
+        <View
+          key={route.key}
+          style={route === main ? styles.main : route === top ? styles.panel : styles.covered}
+        >
+          <PlacementContext value={isPanel(route) ? 'panel' : 'pane'}>
+            {descriptors[route.key]?.render()}
+          </PlacementContext>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  main: { flex: 1 },
+  panel: {
+    width: '36%',
+    minWidth: 380,
+    maxWidth: 560,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
+  covered: { display: 'none' },
+}));

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface AboutParams {}
+
+export const aboutRoutes: Routes<AboutParams> = {};

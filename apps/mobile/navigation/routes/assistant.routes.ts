@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface AssistantParams {}
+
+export const assistantRoutes: Routes<AssistantParams> = {};

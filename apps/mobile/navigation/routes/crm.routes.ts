@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface CrmParams {}
+
+export const crmRoutes: Routes<CrmParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface DailyParams {}
+
+export const dailyRoutes: Routes<DailyParams> = {};

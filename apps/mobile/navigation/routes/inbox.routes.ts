@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface InboxParams {}
+
+export const inboxRoutes: Routes<InboxParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface PhoneParams {}
+
+export const phoneRoutes: Routes<PhoneParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface ProParams {}
+
+export const proRoutes: Routes<ProParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface ProjectParams {}
+
+export const projectRoutes: Routes<ProjectParams> = {};

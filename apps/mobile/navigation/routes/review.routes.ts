@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface ReviewParams {}
+
+export const reviewRoutes: Routes<ReviewParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface SyncParams {}
+
+export const syncRoutes: Routes<SyncParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export interface TransferParams {}
+
+export const transferRoutes: Routes<TransferParams> = {};

@@ -1,0 +1,17 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import { onDemand } from '../components/common/onDemand';
+import MatrixScreen from '../screens/matrix/MatrixScreen';
+import type { TabName } from './params';
+import type { Tab } from './route';
+
+export const TABS: Partial<Record<TabName, Tab>> = {
+  // The first screen ships with the app's start, to save it a round trip.
+  Matrix: { path: '', screen: MatrixScreen, icon: LayoutGrid, label: 'common.tabs.matrix' },
+  Settings: {
+    path: 'settings',
+    screen: onDemand(() => import('../screens/settings/SettingsScreen')),
+    icon: Settings,
+    label: 'common.tabs.settings',
+  },
+};

@@ -1,0 +1,89 @@
+import { space } from '@fourmost/theme';
+import { useLinkingURL } from 'expo-linking';
+import Clock from 'lucide-react-native/icons/clock';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CodeForm } from '../../components/auth/CodeForm';
+import { OfferedLogins } from '../../components/auth/OfferedLogins';
+import { PasswordForm } from '../../components/auth/PasswordForm';
+import { Banner } from '../../components/common/Banner';
+import { BrandMark } from '../../components/common/BrandMark';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import { Text } from '../../components/common/Text';
+import { LanguageSheet } from '../../components/settings/LanguageSheet';
+import { useLocale } from '../../hooks/useLanguage';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { LANGUAGE_NAMES } from '../../locales/i18n';
+import { signInWithCode } from '../../store/account';
+import { preferencesChanged } from '../../store/slices/preferencesSlice';
+
+/** The mail's link holds these in its fragment, which no server or log ever sees. */
+function mailedCodeIn(url: string | null) {
+  const fragment = new URLSearchParams(url?.split('#')[1]);
+  const [email, code] = [fragment.get('email'), fragment.get('code')];
+  return email && code ? { email, code } : null;
+}
+
+export default function SignInScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const locale = useLocale();
+  const hasExpired = useAppSelector((state) => state.session.expiredEmail !== null);
+  const url = useLinkingURL();
+  const [declinedUrl, declineUrl] = useState<string | null>(null);
+  const [isPickingLanguage, setPickingLanguage] = useState(false);
+  const mailed = url !== declinedUrl && mailedCodeIn(url);
+
+  return (
+    <Screen width="form">
+      <View style={styles.page}>
+        <View style={styles.brand}>
+          <BrandMark size={64} />
+          <Text heading={1} variant="display">
+            {t('common.appName')}
+          </Text>
+          <Text color="muted" centered>
+            {t('auth.tagline')}
+          </Text>
+        </View>
+        {hasExpired && <Banner icon={Clock} color="warning" message={t('auth.expired')} />}
+        {mailed ? (
+          <>
+            <CodeForm
+              key={url}
+              {...mailed}
+              asksPassword={false}
+              submitLabel={t('auth.signIn')}
+              onVerify={(request) => dispatch(signInWithCode(request))}
+            />
+            <Button variant="text" label={t('auth.usePassword')} onPress={() => declineUrl(url)} />
+          </>
+        ) : (
+          <PasswordForm />
+        )}
+        <OfferedLogins />
+        <Button
+          variant="text"
+          icon={Languages}
+          label={LANGUAGE_NAMES[locale]}
+          about={t('settings.language')}
+          onPress={() => setPickingLanguage(true)}
+        />
+      </View>
+      {isPickingLanguage && (
+        <LanguageSheet
+          onPick={(locale) => dispatch(preferencesChanged({ locale }))}
+          onClose={() => setPickingLanguage(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 420, margin: 'auto', gap: space.md },
+  brand: { alignItems: 'center', gap: space.xs, paddingVertical: space.md },
+});

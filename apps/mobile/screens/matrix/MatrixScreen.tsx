@@ -1,0 +1,57 @@
+import { QUADRANTS } from '@fourmost/core';
+import { space } from '@fourmost/theme';
+import { useNavigation } from '@react-navigation/native';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { MatrixGrid } from '../../components/matrix/MatrixGrid';
+import { useDates } from '../../hooks/useDates';
+import { useAppSelector } from '../../hooks/useStore';
+
+export default function MatrixScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const isEmpty = useAppSelector(
+    ({ sync, records }) =>
+      sync.hasData && QUADRANTS.every((quadrant) => records.open[quadrant].length === 0),
+  );
+  const add = { icon: Plus, label: t('tasks.add'), onPress: () => navigation.navigate('NewTask') };
+
+  return (
+    <Screen
+      title={dates.full(dates.today)}
+      scrolls={false}
+      width="full"
+      actions={
+        <IconButton
+          icon={BookCheck}
+          label={t('matrix.logbook.title')}
+          onPress={() => navigation.navigate('Logbook')}
+        />
+      }
+    >
+      <View style={styles.page}>
+        {isEmpty ? (
+          <EmptyState
+            icon={LayoutGrid}
+            title={t('matrix.empty.title')}
+            message={t('matrix.empty.message')}
+            action={add}
+          />
+        ) : (
+          <MatrixGrid />
+        )}
+        {!isEmpty && <Button {...add} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, gap: space.sm + 2, padding: space.md } });

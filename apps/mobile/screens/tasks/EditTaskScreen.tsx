@@ -1,0 +1,43 @@
+import { changedFields, creating, updating, type Task } from '@fourmost/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { taskDraft, TaskForm, type TaskDraft } from '../../components/tasks/TaskForm';
+import { WithTask } from '../../components/tasks/WithTask';
+import { useRecord, useSeenAtOpen } from '../../hooks/useRecords';
+import { useSave } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { useTaskActions } from '../../hooks/useTaskActions';
+import type { ScreenProps } from '../../navigation/params';
+
+function EditTask({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const save = useSave();
+  const seen = useSeenAtOpen();
+  const { newId } = useServices();
+  const { whereItWent } = useTaskActions();
+  const wasDeleted = !useRecord('task', task.id);
+  const [initialValues] = useState(() => taskDraft.parse(task));
+
+  async function saveDraft(draft: TaskDraft) {
+    if (wasDeleted) {
+      const id = newId();
+      return save({ intents: [creating('task', id, draft)] }, { message: whereItWent(id) });
+    }
+    const fields = changedFields('task', initialValues, draft);
+    if (Object.keys(fields).length === 0) return true;
+    return save(
+      { intents: [updating('task', task.id, fields)] },
+      { seen, message: whereItWent(task.id) },
+    );
+  }
+
+  return <TaskForm title={t('tasks.edit')} initialValues={initialValues} onSave={saveDraft} />;
+}
+
+export default function EditTaskScreen({ route }: ScreenProps<'EditTask'>) {
+  return (
+    <WithTask id={route.params.id} outlivesTask>
+      {(task) => <EditTask task={task} />}
+    </WithTask>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Task } from '@fourmost/core';
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import Forward from 'lucide-react-native/icons/forward';
+import Move from 'lucide-react-native/icons/move';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { Card, RowCard } from '../../components/common/Card';
+import { Chip, ChipRow } from '../../components/common/Chip';
+import { IconButton } from '../../components/common/IconButton';
+import { ListRow } from '../../components/common/ListRow';
+import { QuadrantChip } from '../../components/common/QuadrantChip';
+import { Screen } from '../../components/common/Screen';
+import { Text } from '../../components/common/Text';
+import { MoveSheet } from '../../components/tasks/MoveSheet';
+import { WithTask } from '../../components/tasks/WithTask';
+import { useDates } from '../../hooks/useDates';
+import { useTaskActions } from '../../hooks/useTaskActions';
+import type { ScreenProps } from '../../navigation/params';
+
+function TaskDetail({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const actions = useTaskActions();
+  const [isMoving, setMoving] = useState(false);
+  const isOpen = task.status === 'OPEN';
+  const finish = async (how: 'complete' | 'archive') =>
+    (await actions[how](task)) && navigation.goBack();
+
+  return (
+    <Screen
+      title={t('tasks.task')}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('tasks.edit')}
+          onPress={() => navigation.navigate('EditTask', { id: task.id })}
+        />
+      }
+      footer={
+        isOpen ? (
+          <Button icon={Check} label={t('tasks.complete')} onPress={() => finish('complete')} />
+        ) : (
+          <Button icon={RotateCcw} label={t('tasks.reopen')} onPress={() => actions.reopen(task)} />
+        )
+      }
+    >
+      <Card>
+        <Text heading={2} variant="dialogTitle" selectable>
+          {task.title}
+        </Text>
+        <ChipRow>
+          <QuadrantChip quadrant={task.quadrant} />
+          {task.status !== 'OPEN' && (
+            <Chip color="muted" label={t(`tasks.status.${task.status}`)} />
+          )}
+        </ChipRow>
+        {!!task.notes && <Text selectable>{task.notes}</Text>}
+      </Card>
+      {!!(task.dueDate || task.delegateTo) && (
+        <RowCard>
+          {task.dueDate && (
+            <ListRow
+              icon={Calendar}
+              title={t('tasks.fields.dueDate')}
+              value={dates.long(task.dueDate)}
+            />
+          )}
+          {task.delegateTo && (
+            <ListRow icon={Forward} title={t('tasks.fields.delegateTo')} value={task.delegateTo} />
+          )}
+        </RowCard>
+      )}
+      <RowCard>
+        {isOpen && <ListRow icon={Move} title={t('tasks.move')} onPress={() => setMoving(true)} />}
+        {isOpen && (
+          <ListRow
+            icon={Archive}
+            title={t('tasks.archive')}
+            trailing={null}
+            onPress={() => finish('archive')}
+          />
+        )}
+        <ListRow
+          icon={Trash}
+          color="danger"
+          title={t('common.delete')}
+          trailing={null}
+          onPress={() => actions.remove(task)}
+        />
+      </RowCard>
+      {isMoving && (
+        <MoveSheet
+          current={task.quadrant}
+          onPick={(to) => actions.move(task, to)}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
+  return <WithTask id={route.params.id}>{(task) => <TaskDetail task={task} />}</WithTask>;
+}

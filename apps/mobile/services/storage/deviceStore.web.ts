@@ -1,0 +1,4 @@
+import { indexedDbStore } from './indexedDbStore';
+
+/** AsyncStorage would use localStorage here, which ends at 5 MB. */
+export const deviceStore = indexedDbStore('fourmost');

@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+import type { Locale } from '@fourmost/core';
+import { test } from '../browser/fixtures';
+import { allScenes, play } from '../scenes/scene';
+
+const RIPPLE_MS = 400;
+
+for (const scene of allScenes()) {
+  test(scene.name, async ({ page, server, openApp, locale }, { project }) => {
+    await play(scene, locale as Locale, { page, server, openApp });
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(RIPPLE_MS);
+      await page.screenshot({
+        path: join(
+          __dirname,
+          '../../screenshots',
+          project.name,
+          `${scene.name}.${colorScheme}.png`,
+        ),
+      });
+    }
+  });
+}
