@@ -1,5 +1,17 @@
+import { onDemand } from '../../components/common/onDemand';
 import type { Routes } from '../route';
 
-export interface ProParams {}
+export type ProFeature = 'crm' | 'inbox' | 'voice' | 'widgets';
 
-export const proRoutes: Routes<ProParams> = {};
+export interface ProParams {
+  /** `feature` is what the user was reaching for. */
+  Upgrade: { feature?: ProFeature } | undefined;
+}
+
+export const proRoutes: Routes<ProParams> = {
+  Upgrade: {
+    path: 'pro',
+    screen: onDemand(() => import('../../screens/pro/UpgradeScreen')),
+    isPanel: true,
+  },
+};
