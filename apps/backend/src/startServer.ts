@@ -5,6 +5,7 @@ import { createApp } from './app';
 import type { Context, ServerOptions } from './config/context';
 import { openDatabase } from './config/database';
 import { migrate } from './migrations';
+import { sessionResumer } from './models/session.model';
 import { pruneHourly } from './services/pruning.service';
 import { openLiveUpdates } from './sockets/sync.socket';
 
@@ -21,8 +22,9 @@ export async function startServer(options: ServerOptions) {
     { url: settings.SMTP_URL, ...SMTP_TIMEOUTS },
     { from: settings.MAIL_FROM },
   );
-  const live = openLiveUpdates(db, options);
-  const context: Context = { now: Date.now, ...options, db, mailer, live };
+  const resumeSession = sessionResumer(db);
+  const live = openLiveUpdates(options, resumeSession);
+  const context: Context = { now: Date.now, ...options, db, mailer, live, resumeSession };
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
   live.attach(server);
   const stopPruning = pruneHourly(context);

@@ -1,4 +1,5 @@
 import type { Transporter } from 'nodemailer';
+import type { ResumeSession } from '../models/session.model';
 import type { LiveUpdates } from '../sockets/sync.socket';
 import type { Database } from './database';
 import type { Logger } from './logger';
@@ -21,5 +22,6 @@ export interface Context extends ServerOptions {
   db: Database;
   mailer: Transporter;
   live: LiveUpdates;
+  resumeSession: ResumeSession;
   now: () => number;
 }

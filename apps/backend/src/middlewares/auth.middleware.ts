@@ -1,13 +1,13 @@
 import { Refusal } from '@fourmost/core';
 import type { RequestHandler, Response } from 'express';
 import type { Context } from '../config/context';
-import { resumeSession, type Session } from '../models/session.model';
+import type { Session } from '../models/session.model';
 
 export const authenticate =
-  ({ db }: Context): RequestHandler =>
+  ({ resumeSession }: Context): RequestHandler =>
   async (request, response, next) => {
     const token = /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
-    response.locals.session = token && (await resumeSession(db, token));
+    response.locals.session = token && (await resumeSession(token));
     if (!response.locals.session) throw new Refusal('UNAUTHENTICATED');
     next();
   };

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { SignedInDevice } from '@fourmost/core';
 import { queryPrepared, type Database } from '../config/database';
+import { batched } from '../utils/batched';
 import { digest } from '../utils/digest';
 import { instantOf } from './columns';
 import { ACCOUNT, type Account } from './user.model';
@@ -13,9 +15,10 @@ export interface Session extends Account {
 const IS_LIVE = `last_used_at > now() - interval '90 days'`;
 
 const FIND = `
-  select sessions.id, ${ACCOUNT}, last_used_at < now() - interval '5 minutes' as "wasIdle"
+  select token_hash as hash, sessions.id, ${ACCOUNT},
+    last_used_at < now() - interval '5 minutes' as "wasIdle"
   from sessions join users on users.id = user_id
-  where token_hash = :hash and ${IS_LIVE}`;
+  where token_hash = any(:hashes) and ${IS_LIVE}`;
 
 const LIST = `
   select id, device_name as name, ${instantOf('last_used_at')} as "lastUsedAt",
@@ -35,13 +38,22 @@ export async function createSession(db: Database, userId: string, deviceName?: s
 }
 
 /** Finds a token's session and keeps it alive, with at most one write in five minutes. */
-export async function resumeSession(db: Database, token: string): Promise<Session | undefined> {
-  const hash = digest(token);
-  const [session] = await queryPrepared<Session & { wasIdle: boolean }>(db, FIND, { hash });
-  if (session?.wasIdle) {
-    await db('sessions').where({ id: session.id }).update({ last_used_at: db.fn.now() });
-  }
-  return session;
+export type ResumeSession = (token: string) => Promise<Session | undefined>;
+
+/** Requests that arrive together share a query. Nothing is cached, so a sign-out holds at once. */
+export function sessionResumer(db: Database): ResumeSession {
+  const findAll = batched(setImmediate, (hashes: string[]) =>
+    queryPrepared<Session & { hash: string; wasIdle: boolean }>(db, FIND, { hashes }),
+  );
+
+  return async (token) => {
+    const hash = digest(token);
+    const session = (await findAll(hash)).find((found) => found.hash === hash);
+    if (session?.wasIdle) {
+      await db('sessions').where({ id: session.id }).update({ last_used_at: db.fn.now() });
+    }
+    return session;
+  };
 }
 
 export const listDevices = (db: Database, { id, user }: Session) =>

@@ -1,14 +1,12 @@
 import {
-  ENTITIES,
+  RowIndex,
   compareText,
   field as fieldSchemas,
-  rowKey,
-  valuesOf,
+  linksIn,
   type Edit,
   type Entity,
   type ItemEntity,
   type LimitedQuadrant,
-  type Row,
   type RowSource,
 } from '@fourmost/core';
 import type { Lookup, Snapshot } from '../models/snapshot.model';
@@ -21,16 +19,15 @@ import type { Lookup, Snapshot } from '../models/snapshot.model';
 export class SnapshotSource implements RowSource {
   isComplete = false;
   private readonly wanted = new Map<string, Lookup>();
-  private rows = new Map<string, Row>();
+  private rows = new RowIndex();
   private openCounts: Snapshot['openCounts'] = null;
 
   constructor(edits: readonly Edit[]) {
     for (const { entity, id, fields } of edits) {
       this.want(entity, 'id', id);
-      for (const link of ENTITIES[entity].links) {
-        const targetId = fields[link.field] && fieldSchemas.id.safeParse(fields[link.field]).data;
-        if (typeof targetId !== 'string') continue;
-        for (const target of link.to) this.want(target, 'id', targetId);
+      for (const link of linksIn(entity, fields)) {
+        const targetId = fieldSchemas.id.safeParse(link.targetId).data;
+        if (targetId) for (const target of link.to) this.want(target, 'id', targetId);
       }
     }
   }
@@ -41,23 +38,22 @@ export class SnapshotSource implements RowSource {
   }
 
   load({ user, userStamps, rows, openCounts }: Snapshot) {
-    const userRow: Row = { entity: 'user', id: user.id, record: user, stamps: userStamps };
-    this.rows = new Map([userRow, ...rows].map((row) => [rowKey(row.entity, row.id), row]));
+    this.rows = new RowIndex();
+    this.rows.put({ entity: 'user', id: user.id, record: user, stamps: userStamps });
+    for (const row of rows) this.rows.put(row);
     this.openCounts = openCounts;
     this.isComplete = true;
   }
 
   get(entity: Entity, id: string) {
-    const row = this.rows.get(rowKey(entity, id));
+    const row = this.rows.get(entity, id);
     if (!row) this.want(entity, 'id', id);
     return row;
   }
 
   linking(entity: ItemEntity, field: string, targetId: string) {
     this.want(entity, field, targetId);
-    return [...this.rows.values()].filter(
-      (row) => row.entity === entity && row.record && valuesOf(row.record)[field] === targetId,
-    );
+    return this.rows.linking(entity, field, targetId);
   }
 
   openCount(quadrant: LimitedQuadrant) {
