@@ -4,8 +4,46 @@ const node = {
   displayName: 'node',
   roots: ['apps/backend', 'packages', 'dev', 'test'].map((folder) => `<rootDir>/${folder}`),
   testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['/test/phone/'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: transforming('jose'),
 };
 
-module.exports = { projects: [node], testTimeout: 60_000 };
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/apps/mobile', '<rootDir>/test/phone'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/phone/nativeModules.ts',
+  ],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: './apps/mobile/babel.config.js',
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
+  transformIgnorePatterns: transforming(
+    '@?react-native',
+    '@?expo',
+    '@react-navigation',
+    'standard-navigation',
+    '@reduxjs',
+    'immer',
+    'react-redux',
+    '@shopify/flash-list',
+    '@bacons',
+  ),
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 120_000 };

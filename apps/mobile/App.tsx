@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { CrashGuard } from './components/common/CrashGuard';
 import { ThemeProvider } from './components/common/ThemeProvider';
 import { FONT_FILES } from './config/fonts';
 import { useDeviceEvents } from './hooks/useDeviceEvents';
@@ -31,7 +32,9 @@ export function App({ services }: { services: Services }) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
-              <Screens />
+              <CrashGuard>
+                <Screens />
+              </CrashGuard>
             </ThemeProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

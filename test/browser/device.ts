@@ -1,20 +1,18 @@
 import type { SignedIn } from '@fourmost/core';
 import type { Page } from '@playwright/test';
+import { storedPreferences } from '../support/storedPreferences';
 
-/** Leaves the browser as an earlier sign-in would, past the introduction. */
+/** Leaves the browser as an earlier sign-in would. */
 export async function rememberSignIn(
   page: Page,
   serverUrl: string,
   { token, user }: SignedIn,
   preferences: object = {},
 ) {
-  const persisted = {
-    preferences: JSON.stringify({ onboarded: true, locale: user.locale, ...preferences }),
-    _persist: JSON.stringify({ version: 1, rehydrated: true }),
-  };
+  const [key, value] = storedPreferences({ locale: user.locale, ...preferences });
   const entries = [
     { database: 'fourmost-secrets', key: 'signIn', value: JSON.stringify({ token, user }) },
-    { database: 'fourmost', key: 'persist:preferences', value: JSON.stringify(persisted) },
+    { database: 'fourmost', key, value },
   ];
   await page.goto(`${serverUrl}/health`);
   for (const entry of entries) {

@@ -1,5 +1,6 @@
-import { Fragment, useState, type ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
+import { CrashGuard } from '../components/common/CrashGuard';
 import { useLayout } from '../hooks/useLayout';
 import { Panes, type StackLayoutProps } from './Panes';
 import type { StackParams } from './params';
@@ -16,13 +17,20 @@ function StackLayout(props: StackLayoutProps) {
 }
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  const home = isSignedIn ? 'Tabs' : 'SignIn';
   const routes = Object.entries(ROUTES).filter(([name]) => isOpenTo(name, isSignedIn));
   return (
     <Stack.Navigator
+      initialRouteName={home}
       layout={(props) => <StackLayout {...props} />}
-      // A panel that is handed another record starts afresh.
-      screenLayout={({ route: { params }, children }) => (
-        <Fragment key={params && 'id' in params ? params.id : undefined}>{children}</Fragment>
+      // The key makes a panel that is handed another record start afresh.
+      screenLayout={({ route: { params }, navigation, children }) => (
+        <CrashGuard
+          key={params && 'id' in params ? params.id : undefined}
+          onLeave={() => navigation.reset({ routes: [{ name: home }] })}
+        >
+          {children}
+        </CrashGuard>
       )}
       screenOptions={{ headerShown: false, cardStyle: styles.card }}
     >

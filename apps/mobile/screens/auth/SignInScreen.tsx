@@ -5,14 +5,13 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BrandHeading } from '../../components/about/BrandHeading';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { OfferedLogins } from '../../components/auth/OfferedLogins';
 import { PasswordForm } from '../../components/auth/PasswordForm';
 import { Banner } from '../../components/common/Banner';
-import { BrandMark } from '../../components/common/BrandMark';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
-import { Text } from '../../components/common/Text';
 import { LanguageSheet } from '../../components/settings/LanguageSheet';
 import { useLocale } from '../../hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -40,15 +39,7 @@ export default function SignInScreen() {
   return (
     <Screen width="form">
       <View style={styles.page}>
-        <View style={styles.brand}>
-          <BrandMark size={64} />
-          <Text heading={1} variant="display">
-            {t('common.appName')}
-          </Text>
-          <Text color="muted" centered>
-            {t('auth.tagline')}
-          </Text>
-        </View>
+        <BrandHeading level={1} />
         {hasExpired && <Banner icon={Clock} color="warning" message={t('auth.expired')} />}
         {mailed ? (
           <>
@@ -85,5 +76,4 @@ export default function SignInScreen() {
 
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 420, margin: 'auto', gap: space.md },
-  brand: { alignItems: 'center', gap: space.xs, paddingVertical: space.md },
 });

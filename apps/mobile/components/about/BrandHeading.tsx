@@ -1,0 +1,24 @@
+import { space } from '@fourmost/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BrandMark } from '../common/BrandMark';
+import { Text } from '../common/Text';
+
+export function BrandHeading({ level }: { level: 1 | 2 }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.brand}>
+      <BrandMark size={64} />
+      <Text heading={level} variant="display">
+        {t('common.appName')}
+      </Text>
+      <Text color="muted" centered>
+        {t('auth.tagline')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', gap: space.xs, paddingVertical: space.md },
+});

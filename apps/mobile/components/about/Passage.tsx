@@ -1,0 +1,24 @@
+import { space, type ColorName } from '@fourmost/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { SettingsCard } from '../common/SettingsCard';
+import { Text } from '../common/Text';
+
+interface PassageProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  title: string;
+  text: string;
+}
+
+export function Passage({ text, ...head }: PassageProps) {
+  return (
+    <SettingsCard {...head}>
+      <Text selectable style={styles.text}>
+        {text}
+      </Text>
+    </SettingsCard>
+  );
+}
+
+const styles = StyleSheet.create({ text: { padding: space.lg } });

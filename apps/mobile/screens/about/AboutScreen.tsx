@@ -1,0 +1,39 @@
+import Constants from 'expo-constants';
+import FileText from 'lucide-react-native/icons/file-text';
+import Info from 'lucide-react-native/icons/info';
+import Shield from 'lucide-react-native/icons/shield';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { BrandHeading } from '../../components/about/BrandHeading';
+import { RowCard } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import type { ScreenProps } from '../../navigation/params';
+
+export default function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('about.title')} width="form">
+      <BrandHeading level={2} />
+      <RowCard>
+        <ListRow icon={Info} title={t('about.version')} value={Constants.expoConfig?.version} />
+        <ListRow
+          icon={Shield}
+          title={t('about.privacy.title')}
+          subtitle={t('about.privacy.summary')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon={FileText}
+          title={t('about.terms.title')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <ListRow
+          icon={UserX}
+          title={t('about.deletion.title')}
+          onPress={() => navigation.navigate('AccountDeletion')}
+        />
+      </RowCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useTranslation } from 'react-i18next';
+import { Passage } from '../../components/about/Passage';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import type { ScreenProps } from '../../navigation/params';
+
+const TERMS = [
+  { name: 'yours', icon: UserCheck },
+  { name: 'pro', icon: Crown },
+  { name: 'ai', icon: Sparkles },
+  { name: 'fairUse', icon: Handshake },
+] as const;
+
+export default function TermsScreen({ navigation }: ScreenProps<'Terms'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('about.terms.title')} width="form">
+      {TERMS.map(({ name, icon }) => (
+        <Passage
+          key={name}
+          icon={icon}
+          title={t(`about.terms.${name}.title`)}
+          text={t(`about.terms.${name}.text`)}
+        />
+      ))}
+      <Button
+        variant="outline"
+        label={t('about.privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </Screen>
+  );
+}
