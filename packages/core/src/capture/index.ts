@@ -1,0 +1,1 @@
+export { readTitle, withoutPhrases, type Phrase } from './readTitle';
