@@ -1,5 +1,14 @@
+import { onDemand } from '../../components/common/onDemand';
 import type { Routes } from '../route';
 
-export interface SyncParams {}
+export interface SyncParams {
+  Sync: undefined;
+}
 
-export const syncRoutes: Routes<SyncParams> = {};
+export const syncRoutes: Routes<SyncParams> = {
+  Sync: {
+    path: 'sync',
+    screen: onDemand(() => import('../../screens/sync/SyncScreen')),
+    isPanel: true,
+  },
+};

@@ -6,9 +6,16 @@ interface SessionState {
   expiredEmail: string | null;
   /** Carried from Sign-in to the code screens, and kept out of their URLs. */
   typedEmail: string;
+  /** What keeps the signed-in account from being used here. */
+  obstacle: 'otherTab' | 'storage' | null;
 }
 
-const initialState: SessionState = { phase: 'starting', expiredEmail: null, typedEmail: '' };
+const initialState: SessionState = {
+  phase: 'starting',
+  expiredEmail: null,
+  typedEmail: '',
+  obstacle: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -22,10 +29,13 @@ export const sessionSlice = createSlice({
       phase: 'signedOut',
       expiredEmail: payload.expiredEmail ?? null,
     }),
+    obstacleMet(state, { payload }: PayloadAction<SessionState['obstacle']>) {
+      state.obstacle = payload;
+    },
     emailTyped(state, { payload }: PayloadAction<string>) {
       state.typedEmail = payload;
     },
   },
 });
 
-export const { signedIn, signedOut, emailTyped } = sessionSlice.actions;
+export const { signedIn, signedOut, obstacleMet, emailTyped } = sessionSlice.actions;

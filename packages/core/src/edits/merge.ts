@@ -34,8 +34,10 @@ export function merge(draft: Draft, row: Row, fields: Values, writer: Writer) {
 function keepLosingText(draft: Draft, item: Values, body: unknown, writer: Writer, held: Stamp) {
   if (!body) return;
   // An editor saves at every pause. Its saves that lose to one write share a copy, the last.
-  const author = wins(writer, held) ? writer.editId : (writer.stamp.device ?? writer.editId);
+  const isShared = !wins(writer, held) && writer.seen !== SEEN_NOTHING;
+  const author = (isShared && writer.stamp.device) || writer.editId;
   const id = deriveId('losing-text', String(item.id), author, held.version);
   const conflictOf = item.conflictOf ?? item.id;
-  draft.put(newRow('note', id, { projectId: null, body, conflictOf }, writer));
+  const createdAt = wins(writer, held) ? new Date(held.time).toISOString() : writer.at;
+  draft.put(newRow('note', id, { projectId: null, body, conflictOf, createdAt }, writer));
 }

@@ -1,0 +1,47 @@
+import type { FullQuadrant, Save } from '@fourmost/core';
+import { redirectedToLater } from '@fourmost/core/tasks';
+import type { FailedSave } from '@fourmost/sync';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useAppDispatch, useGetState } from '../../hooks/useStore';
+import { errorText } from '../../locales/errorText';
+import { withEngine } from '../../store/engine';
+import { describeFailure } from './describeFailure';
+
+/** The ways out for an edit that the server refused. */
+export function useFailureActions() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const getState = useGetState();
+  const feedback = useFeedback();
+
+  function retry(failure: FailedSave, revised?: Save) {
+    const outcome = dispatch(withEngine((engine) => engine.retry(failure.id, revised)));
+    if (outcome && !outcome.ok) feedback.notify({ message: errorText(t, outcome.error) });
+  }
+
+  const saveToLater = (failure: FailedSave, full: FullQuadrant) =>
+    retry(failure, redirectedToLater(failure, full.quadrant));
+
+  /** Resolves with whether the user took the offer. If not, the failure stays. */
+  async function offerLater(failure: FailedSave, full: FullQuadrant) {
+    const { name: taskTitle, projectId } = describeFailure(failure, getState());
+    const waits = await feedback.confirmLater({ full, taskTitle, projectId });
+    if (waits) saveToLater(failure, full);
+    return waits;
+  }
+
+  async function discard({ id }: FailedSave) {
+    const isSure = await feedback.confirm({
+      icon: Trash,
+      color: 'danger',
+      title: t('sync.failed.discardTitle'),
+      message: t('sync.failed.discardMessage'),
+      confirmLabel: t('common.discard'),
+    });
+    if (isSure) dispatch(withEngine((engine) => engine.discard(id)));
+  }
+
+  return { retry, saveToLater, offerLater, discard };
+}
