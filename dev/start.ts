@@ -2,13 +2,16 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { freePort } from './backend/ports';
-import { API_PORT, APP_PORT, APP_URL, startDevServer } from './backend/server';
+import { APP_URL, startDevServer } from './backend/server';
 import { TEST_LOGINS } from './logins';
+import { API_PORT, APP_PORT } from './ports';
 
 function startExpo() {
   const command = [require.resolve('expo/bin/cli'), 'start', '--port', String(APP_PORT)];
   const expo = spawn(process.execPath, command, {
     cwd: __dirname,
+    // One bundle, so that screens that load on demand open offline too.
+    env: { ...process.env, EXPO_NO_METRO_LAZY: '1' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   process.once('exit', () => expo.kill());

@@ -1,12 +1,11 @@
 import { createLogger } from '@fourmost/backend/src/config/logger';
 import { readSettings } from '@fourmost/backend/src/config/settings';
 import { startServer } from '@fourmost/backend/src/startServer';
+import { API_PORT, APP_PORT } from '../ports';
 import { seedTestLogins } from '../seed';
 import { devDatabaseUrl, ensureDatabase } from './database';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
 
-export const API_PORT = 3001;
-export const APP_PORT = 8081;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 
 function printMail({ to, subject, text }: CaughtMail) {

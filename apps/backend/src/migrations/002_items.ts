@@ -6,7 +6,7 @@ const owner = (table: Table) =>
   table.uuid('user_id').notNullable().references('users.id').onDelete('cascade');
 
 /** A deleted item stays as a tombstone with its content blanked, so `required` binds live rows. */
-function item(table: Table, ...required: string[]) {
+function item(db: Knex, table: Table, ...required: string[]) {
   owner(table);
   table.uuid('id').notNullable();
   table.bigint('version').notNullable();
@@ -15,32 +15,34 @@ function item(table: Table, ...required: string[]) {
   table.timestamp('deleted_at');
   table.json('stamps').notNullable();
   table.primary(['user_id', 'id']);
-  table.index(['user_id', 'version']);
+  // Every row meets the predicate. It keeps the index to queries that repeat it: for a lookup by
+  // id, the planner would otherwise walk it through all of an account's rows.
+  table.index(['user_id', 'version'], undefined, { predicate: db.whereRaw('version > 0') });
   table.check(`deleted_at is not null or (created_at, updated_at, ${required}) is not null`);
 }
 
-export async function up(db: Knex) {
-  function link(table: Table, column: string, target?: string) {
-    table.uuid(column);
-    table.index(['user_id', column], undefined, { predicate: db.whereNotNull(column) });
-    if (target) table.foreign(['user_id', column]).references(['user_id', 'id']).inTable(target);
-  }
+function link(db: Knex, table: Table, column: string, target?: string) {
+  table.uuid(column);
+  table.index(['user_id', column], undefined, { predicate: db.whereNotNull(column) });
+  if (target) table.foreign(['user_id', column]).references(['user_id', 'id']).inTable(target);
+}
 
+export async function up(db: Knex) {
   await db.schema
     .createTable('projects', (table) => {
-      item(table, 'name', 'status');
+      item(db, table, 'name', 'status');
       table.text('name');
       table.text('status');
     })
     .createTable('contacts', (table) => {
-      item(table, 'name');
+      item(db, table, 'name');
       table.text('name');
       table.text('company');
       table.text('email');
       table.text('phone');
     })
     .createTable('tasks', (table) => {
-      item(table, 'title', 'important', 'urgent', 'quadrant', 'status');
+      item(db, table, 'title', 'important', 'urgent', 'quadrant', 'status');
       table.text('title');
       table.text('notes');
       table.boolean('important');
@@ -50,8 +52,8 @@ export async function up(db: Knex) {
       table.timestamp('completed_at');
       table.date('due_date');
       table.text('delegate_to');
-      link(table, 'project_id', 'projects');
-      link(table, 'contact_id', 'contacts');
+      link(db, table, 'project_id', 'projects');
+      link(db, table, 'contact_id', 'contacts');
       table.text('source_ref');
       table.timestamp('last_reviewed_at');
       table.text('waiting_for');
@@ -61,30 +63,30 @@ export async function up(db: Knex) {
       });
     })
     .createTable('steps', (table) => {
-      item(table, 'task_id', 'title', 'done', 'position');
-      link(table, 'task_id', 'tasks');
+      item(db, table, 'task_id', 'title', 'done', 'position');
+      link(db, table, 'task_id', 'tasks');
       table.text('title');
       table.boolean('done');
       table.integer('position');
     })
     .createTable('notes', (table) => {
-      item(table, 'body');
-      link(table, 'project_id', 'projects');
+      item(db, table, 'body');
+      link(db, table, 'project_id', 'projects');
       table.text('body');
-      link(table, 'conflict_of');
+      link(db, table, 'conflict_of');
     })
     .createTable('activities', (table) => {
-      item(table, 'contact_id', 'kind', 'summary', 'occurred_at');
-      link(table, 'contact_id', 'contacts');
+      item(db, table, 'contact_id', 'kind', 'summary', 'occurred_at');
+      link(db, table, 'contact_id', 'contacts');
       table.text('kind');
       table.text('summary');
       table.timestamp('occurred_at');
     })
     .createTable('suggestions', (table) => {
-      item(table, 'origin', 'action', 'payload', 'state');
+      item(db, table, 'origin', 'action', 'payload', 'state');
       table.text('origin');
       table.text('action');
-      link(table, 'task_id', 'tasks');
+      link(db, table, 'task_id', 'tasks');
       table.json('payload');
       table.text('state');
       table.json('failure');

@@ -8,7 +8,8 @@ import { ACCOUNT, type Account } from './user.model';
 const MAX_PAGE_ROWS = PAGE_BYTES / 100;
 
 const tables = ITEM_ENTITIES.map((entity) => TABLES[entity]);
-const SINCE = 'user_id = :userId and version > :position';
+// `version > 0` is the predicate of the index on versions.
+const SINCE = 'user_id = :userId and version > :position and version > 0';
 const OLDEST = `order by version limit ${MAX_PAGE_ROWS}`;
 
 const rowSizes = tables
@@ -28,7 +29,8 @@ export async function readVersionSizes(db: Database, userId: string, position: n
 
 const CHANGES = jsonArray(
   ...tables.map(
-    ({ name, change }) => `select ${change} from ${name} where ${SINCE} and version <= :end`,
+    ({ name, change }) =>
+      `select ${change} from ${name} where ${SINCE} and version <= :end order by version`,
   ),
   // A new device shows its matrix from the first page, however long the history before it.
   `select ${TABLES.task.change} from tasks

@@ -15,10 +15,11 @@ export interface Session extends Account {
 const IS_LIVE = `last_used_at > now() - interval '90 days'`;
 
 const FIND = `
-  select token_hash as hash, sessions.id, ${ACCOUNT},
-    last_used_at < now() - interval '5 minutes' as "wasIdle"
-  from sessions join users on users.id = user_id
-  where token_hash = any(:hashes) and ${IS_LIVE}`;
+  select * from unnest((:hashes)::text[]) hash, lateral (
+    select sessions.id, ${ACCOUNT}, last_used_at < now() - interval '5 minutes' as "wasIdle"
+    from sessions join users on users.id = user_id
+    where token_hash = hash and ${IS_LIVE} limit 1
+  ) found`;
 
 const LIST = `
   select id, device_name as name, ${instantOf('last_used_at')} as "lastUsedAt",

@@ -7,7 +7,6 @@ import {
 } from '@fourmost/core';
 import type { Context } from '../config/context';
 import type { Database } from '../config/database';
-import { describeError } from '../config/logger';
 import { signInMail } from '../mails/signIn.mail';
 import { isKnownClient, rememberClient, type Caller } from '../models/knownClient.model';
 import { createSession, deleteSessions } from '../models/session.model';
@@ -39,15 +38,19 @@ export function createAuthService({ db, mailer, live, logger, settings }: Contex
     const { email } = request;
     await mails.consume(request);
     const code = newCode();
-    await storeCode(db, email, await hashCode(email, code));
+    const codeHash = await hashCode(email, code);
     const locale = (await findCredentials(db, email))?.locale ?? request.locale ?? 'en';
     try {
       await mailer.sendMail(signInMail({ email, code, locale, publicUrl: settings.PUBLIC_URL }));
     } catch (error) {
-      // The mail server's own words may quote the address.
-      logger.error('A sign-in mail could not be sent.', { code: describeError(error).code });
+      // Not the message: the mail server's own words may quote the address.
+      const { code: cause, responseCode } = error as { code?: string; responseCode?: number };
+      logger.error('A sign-in mail could not be sent.', { cause, responseCode });
+      // An outage must not cost the user their mails for the hour.
+      if (!responseCode) await mails.refund(request);
       throw new Refusal('UNAVAILABLE');
     }
+    await storeCode(db, email, codeHash);
   }
 
   async function verify(request: VerifyRequest & Caller) {

@@ -1,6 +1,6 @@
 import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import { CODE_LENGTH } from '@fourmost/core';
+import { CODE_LENGTH, fitsPasswordLimit } from '@fourmost/core';
 import bcrypt from 'bcrypt';
 
 const BCRYPT_COST = 12;
@@ -9,7 +9,7 @@ export const hashPassword = (password: string) => bcrypt.hash(password, BCRYPT_C
 
 /** Takes as long without a hash as with one, so that timing tells nobody who has an account. */
 export async function matchesPassword(password: string, hash: string | null | undefined) {
-  if (hash) return bcrypt.compare(password, hash);
+  if (hash && fitsPasswordLimit(password)) return bcrypt.compare(password, hash);
   await hashPassword(password);
   return false;
 }

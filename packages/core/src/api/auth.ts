@@ -8,13 +8,16 @@ export const PASSWORD_MIN = 8;
 /** bcrypt silently ignores whatever follows. */
 const PASSWORD_MAX_BYTES = 72;
 
+export const fitsPasswordLimit = (text: string) =>
+  new TextEncoder().encode(text).length <= PASSWORD_MAX_BYTES;
+
 const newPassword = z
   .string()
   .refine((text) => [...text].length >= PASSWORD_MIN, {
     error: 'passwordTooShort',
     params: { min: PASSWORD_MIN },
   })
-  .refine((text) => new TextEncoder().encode(text).length <= PASSWORD_MAX_BYTES, 'passwordTooLong');
+  .refine(fitsPasswordLimit, 'passwordTooLong');
 
 const code = z
   .string({ error: 'required' })

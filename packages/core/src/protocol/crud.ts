@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Refusal, parseOrRefuse } from '../api/errors';
 import type { Edit } from '../api/sync';
-import { applyEdits, type Batch, type RowSource } from '../edits';
+import { SEEN_NOTHING, applyEdits, type Batch, type RowSource } from '../edits';
 import { id, instant, wholeNumber } from '../schemas/fields';
 
 const HAS_SEEN_EVERYTHING = Number.MAX_SAFE_INTEGER;
@@ -37,7 +37,7 @@ export function crudEdit(write: CrudWrite, now: number, newId: () => string): Ed
     op: write.op,
     fields,
     updatedAt: updatedAt ?? new Date(now).toISOString(),
-    seen: updatedAt ? 0 : HAS_SEEN_EVERYTHING,
+    seen: updatedAt ? SEEN_NOTHING : HAS_SEEN_EVERYTHING,
   };
 }
 

@@ -1,0 +1,34 @@
+import { readSettings } from '../src/config/settings';
+
+const VALID = {
+  DATABASE_URL: 'postgresql://fourmost:secret@db.example/fourmost',
+  SMTP_URL: 'smtps://mail.example',
+  MAIL_FROM: 'Fourmost <hello@fourmost.example>',
+  PUBLIC_URL: 'https://fourmost.example/',
+};
+
+test('four settings are enough, and a blank one counts as unset', () => {
+  expect(readSettings({ ...VALID, PORT: '' })).toMatchObject({
+    PUBLIC_URL: 'https://fourmost.example',
+    PORT: 3001,
+    TRUSTED_PROXIES: 0,
+  });
+});
+
+test('every missing setting is named at once', () => {
+  expect(() => readSettings({})).toThrow(
+    'DATABASE_URL is missing; SMTP_URL is missing; MAIL_FROM is missing; PUBLIC_URL is missing',
+  );
+});
+
+test.each([
+  ['PUBLIC_URL', 'http://fourmost.example', 'must be HTTPS'],
+  ['PUBLIC_URL', 'fourmost.example', 'must be like https://fourmost.example'],
+  ['PUBLIC_URL', 'https://fourmost.example/app', 'must have no path'],
+  ['DATABASE_URL', 'mysql://root:secret@db', 'must start with postgresql://'],
+  ['PORT', 'eighty', 'must be a whole number from 1 to 65535'],
+])('%s=%s is refused without being repeated', (name, value, problem) => {
+  expect(() => readSettings({ ...VALID, [name]: value })).toThrow(
+    new Error(`Wrong settings: ${name} ${problem}.`),
+  );
+});
