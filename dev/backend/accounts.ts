@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@fourmost/backend/src/config/context';
 import { readAccount, upsertUser } from '@fourmost/backend/src/models/user.model';
-import { setProUntil } from '@fourmost/backend/src/services/account.service';
 import { replayEdits } from '@fourmost/backend/src/services/edit.service';
-import { DAY_MS, MAX_EDITS_PER_REQUEST, type Intent, type Locale } from '@fourmost/core';
+import { MAX_EDITS_PER_REQUEST, type Intent, type Locale } from '@fourmost/core';
 import bcrypt from 'bcrypt';
+import { subscribeInSandbox } from '../billing/sandboxVerifiers';
 
 /** These passwords are public, and tests sign in with them hundreds of times. */
 const LOWEST_BCRYPT_COST = 4;
@@ -20,7 +20,7 @@ interface NewAccount {
 export async function addAccount(context: Context, { email, password, locale, pro }: NewAccount) {
   const passwordHash = await bcrypt.hash(password, LOWEST_BCRYPT_COST);
   const userId = await upsertUser(context.db, { email, locale, passwordHash });
-  if (pro) await setProUntil(context, userId, async () => new Date(Date.now() + 365 * DAY_MS));
+  if (pro) await subscribeInSandbox(context, userId);
   return userId;
 }
 

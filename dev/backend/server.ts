@@ -1,6 +1,7 @@
 import { createLogger } from '@fourmost/backend/src/config/logger';
 import { readSettings } from '@fourmost/backend/src/config/settings';
 import { startServer } from '@fourmost/backend/src/startServer';
+import { sandboxVerifiers } from '../billing/sandboxVerifiers';
 import { API_PORT, APP_PORT } from '../ports';
 import { seedTestLogins } from '../seed';
 import { devDatabaseUrl, ensureDatabase } from './database';
@@ -28,6 +29,7 @@ export async function startDevServer() {
   const server = await startServer({
     settings,
     logger: createLogger(settings.LOG_LEVEL),
+    verifiers: sandboxVerifiers,
     // A phone on the same network loads the app from this machine's address, whatever that is.
     appOrigins: [new RegExp(`^http://[^/]+:${APP_PORT}$`)],
   });

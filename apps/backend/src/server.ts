@@ -2,6 +2,7 @@ import path from 'node:path';
 import dotenv from 'dotenv';
 import { createLogger } from './config/logger';
 import { readSettings } from './config/settings';
+import { storeVerifiers } from './services/billing/storeVerifiers';
 import { startServer } from './startServer';
 
 const logger = createLogger('info');
@@ -11,7 +12,12 @@ async function main() {
   const settings = readSettings(process.env);
   logger.level = settings.LOG_LEVEL;
   const webRoot = path.resolve(__dirname, '../../mobile/dist');
-  const server = await startServer({ settings, logger, webRoot });
+  const server = await startServer({
+    settings,
+    logger,
+    webRoot,
+    verifiers: storeVerifiers(settings),
+  });
 
   await new Promise((stop) => {
     process.once('SIGINT', stop).once('SIGTERM', stop);

@@ -6,6 +6,7 @@ import type { Context, ServerOptions } from './config/context';
 import { openDatabase } from './config/database';
 import { migrate } from './migrations';
 import { sessionResumer } from './models/session.model';
+import { keepRecheckingPurchases } from './services/billing/recheck.service';
 import { pruneHourly } from './services/pruning.service';
 import { openLiveUpdates } from './sockets/sync.socket';
 
@@ -28,10 +29,12 @@ export async function startServer(options: ServerOptions) {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
   live.attach(server);
   const stopPruning = pruneHourly(context);
+  const stopRechecking = keepRecheckingPurchases(context);
 
   /** Takes no new request, and gives those under way time to finish. */
   async function close() {
     stopPruning();
+    stopRechecking();
     const sweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await live.close();

@@ -1,5 +1,6 @@
 import type { Transporter } from 'nodemailer';
 import type { ResumeSession } from '../models/session.model';
+import type { Verifiers } from '../services/billing/verifier';
 import type { LiveUpdates } from '../sockets/sync.socket';
 import type { Database } from './database';
 import type { Logger } from './logger';
@@ -15,6 +16,8 @@ export interface ServerOptions {
   appOrigins?: (string | RegExp)[];
   /** The clock that dates edits and versions. */
   now?: () => number;
+  /** Who is asked about each store's purchases. Without one, that store's grant nothing. */
+  verifiers?: Verifiers;
 }
 
 /** What routes and services work with. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { billingSettings, requireWholeStores } from './billing.settings';
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -29,7 +30,9 @@ const serverSettings = z.object({
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
 });
 
-const settingsSchema = z.object({ ...serverSettings.shape });
+const settingsSchema = z
+  .object({ ...serverSettings.shape, ...billingSettings.shape })
+  .superRefine(requireWholeStores);
 
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;

@@ -6,6 +6,7 @@ import { jsonBody } from '../middlewares/body.middleware';
 import { notFound } from '../middlewares/error.middleware';
 import { accountRoutes } from './account.routes';
 import { authRoutes } from './auth.routes';
+import { billingRoutes } from './billing.routes';
 import { itemRoutes } from './item.routes';
 import { syncRoutes } from './sync.routes';
 
@@ -14,7 +15,8 @@ export function apiRoutes(context: Context) {
   const api = Router()
     .use('/sync', signedIn, syncRoutes(context))
     .use('/auth', authRoutes(context))
-    .use('/account', signedIn, accountRoutes(context));
+    .use('/account', signedIn, accountRoutes(context))
+    .use('/billing', signedIn, billingRoutes(context));
   for (const entity of ITEM_ENTITIES) {
     api.use(`/${ENTITIES[entity].plural}`, signedIn, itemRoutes(context, entity));
   }
