@@ -1,0 +1,3 @@
+export * from './items';
+export * from './reasons';
+export * from './requests';
