@@ -6,6 +6,7 @@ import { startServer } from '../../apps/backend/src/startServer';
 import { startMailCatcher, type CaughtMail } from '../../dev/backend/mailCatcher';
 import { freePort } from '../../dev/backend/ports';
 import { seedTestLogins } from '../../dev/seed';
+import { startMailProvider } from '../fakes/mailProvider';
 import { accountHelpers } from './accounts';
 import { createTestDatabase } from './database';
 import { requester } from './http';
@@ -35,7 +36,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const logs: string[] = [];
   const database = await createTestDatabase();
   const mailCatcher = await startMailCatcher((mail) => mails.push(mail));
-  const cleanUp = () => Promise.all([mailCatcher.close(), database.drop()]);
+  const mailProvider = await startMailProvider();
+  const cleanUp = () => Promise.all([mailCatcher.close(), mailProvider.close(), database.drop()]);
 
   const port = await freePort(0, HOST);
   const url = `http://${HOST}:${port}`;
@@ -50,7 +52,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
   };
   const logger = createLogger('http', logInto(logs));
   const start = async () =>
-    startServer({ logger, ...options, settings: readSettings(environment) });
+    startServer({
+      logger,
+      providerOrigins: mailProvider.origins,
+      ...options,
+      settings: readSettings({ ...mailProvider.settings, ...environment }),
+    });
   const { context, httpServer, close } = await start().catch(async (error) => {
     await cleanUp();
     throw error;
@@ -63,6 +70,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     db: context.db,
     logs,
     mails,
+    mailProvider,
     request: requester(url),
     ...accountHelpers(context),
     seedTestLogins: () => seedTestLogins(context),

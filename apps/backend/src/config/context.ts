@@ -4,10 +4,11 @@ import type { Verifiers } from '../services/billing/verifier';
 import type { LiveUpdates } from '../sockets/sync.socket';
 import type { Database } from './database';
 import type { Logger } from './logger';
+import type { MailboxOptions } from './mailbox.config';
 import type { Settings } from './settings';
 
 /** What an entry point hands to the server. */
-export interface ServerOptions {
+export interface ServerOptions extends MailboxOptions {
   settings: Settings;
   logger: Logger;
   /** The folder of the exported web app. Without it only the API is served. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { billingSettings, requireWholeStores } from './billing.settings';
+import { mailboxSettings } from './mailbox.config';
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -31,7 +32,7 @@ const serverSettings = z.object({
 });
 
 const settingsSchema = z
-  .object({ ...serverSettings.shape, ...billingSettings.shape })
+  .object({ ...serverSettings.shape, ...billingSettings.shape, ...mailboxSettings.shape })
   .superRefine(requireWholeStores);
 
 export type Settings = z.output<typeof settingsSchema>;

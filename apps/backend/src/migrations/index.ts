@@ -2,12 +2,14 @@ import type { Knex } from 'knex';
 import * as accounts from './001_accounts';
 import * as items from './002_items';
 import * as purchases from './003_purchases';
+import * as mailbox from './004_mailbox';
 
 // Imported by name, so that the production bundle holds them. They run in this order.
 const MIGRATIONS: Record<string, Knex.Migration> = {
   '001_accounts': accounts,
   '002_items': items,
   '003_purchases': purchases,
+  '004_mailbox': mailbox,
 };
 
 const migrationSource: Knex.MigrationSource<[string, Knex.Migration]> = {

@@ -8,6 +8,7 @@ import { accountRoutes } from './account.routes';
 import { authRoutes } from './auth.routes';
 import { billingRoutes } from './billing.routes';
 import { itemRoutes } from './item.routes';
+import { mailboxRoutes } from './mailbox.routes';
 import { syncRoutes } from './sync.routes';
 
 export function apiRoutes(context: Context) {
@@ -16,7 +17,8 @@ export function apiRoutes(context: Context) {
     .use('/sync', signedIn, syncRoutes(context))
     .use('/auth', authRoutes(context))
     .use('/account', signedIn, accountRoutes(context))
-    .use('/billing', signedIn, billingRoutes(context));
+    .use('/billing', signedIn, billingRoutes(context))
+    .use('/mailbox', mailboxRoutes(context));
   for (const entity of ITEM_ENTITIES) {
     api.use(`/${ENTITIES[entity].plural}`, signedIn, itemRoutes(context, entity));
   }

@@ -2,6 +2,7 @@ import type { Context } from '../config/context';
 import type { Database } from '../config/database';
 import { describeError } from '../config/logger';
 import { pruneKnownClients } from '../models/knownClient.model';
+import { pruneOAuthStates } from '../models/mailbox.model';
 import { pruneSessions } from '../models/session.model';
 import { pruneCodes } from '../models/signInCode.model';
 import { pruneReceipts } from '../models/version.model';
@@ -9,7 +10,14 @@ import { pruneRateLimits } from './rateLimit.service';
 
 const HOUR_MS = 3_600_000;
 
-const PRUNERS = [pruneCodes, pruneSessions, pruneKnownClients, pruneRateLimits, pruneReceipts];
+const PRUNERS = [
+  pruneCodes,
+  pruneSessions,
+  pruneKnownClients,
+  pruneRateLimits,
+  pruneOAuthStates,
+  pruneReceipts,
+];
 
 /** Deletes only rows that no request can need again, so any instance may run it at any time. */
 export async function prune(db: Database) {
