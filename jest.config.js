@@ -6,7 +6,7 @@ const node = {
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['/test/phone/'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: transforming('jose'),
+  transformIgnorePatterns: transforming('jose', '@peculiar', 'asn1js'),
 };
 
 const phone = (platform) => ({
@@ -39,6 +39,7 @@ const phone = (platform) => ({
     'react-redux',
     '@shopify/flash-list',
     '@bacons',
+    'uuid',
   ),
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':

@@ -1,6 +1,6 @@
 import type { Save, Task } from '@fourmost/core';
 import { redirectedToLater } from '@fourmost/core/tasks';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../locales/errorText';
 import { withEngine } from '../store/engine';
@@ -14,6 +14,8 @@ interface SaveOptions {
   /** Confirms the save in the snackbar, with Undo. A function sees the state after the save. */
   message?: string | ((state: RootState) => string);
   onUndo?(): void;
+  /** Hands over the Undo, for a screen that offers it in a place of its own. */
+  onSaved?(undo: Save): void;
   /** From `useSeenAtOpen`. */
   seen?: number;
 }
@@ -25,7 +27,8 @@ function taskIn({ intents }: Save, state: RootState): Partial<Task> {
 
 /**
  * The one way that a screen changes records. The change is drawn before the call returns; a
- * full quadrant or another refusal is put to the user. Resolves with whether it was saved.
+ * full quadrant or another refusal is put to the user. Several saves share one Undo. Resolves with
+ * whether it was saved.
  */
 export function useSave() {
   const { t } = useTranslation();
@@ -34,33 +37,45 @@ export function useSave() {
   const feedback = useFeedback();
   const { haptics } = useServices();
 
-  return useCallback(
-    async function save(wanted: Save, options: SaveOptions = {}): Promise<boolean> {
-      const { message, onUndo, seen } = options;
+  return useMemo(() => {
+    /** Resolves with what would undo it, or null if it was not saved. */
+    async function apply(wanted: Save, seen?: number): Promise<Save | null> {
       const outcome = dispatch(withEngine((engine) => engine.save(wanted, seen)));
-      if (!outcome) return false;
-
-      if (outcome.ok) {
-        const undo = async () => (await save(outcome.undo)) && onUndo?.();
-        if (message) {
-          feedback.notify({
-            message: typeof message === 'string' ? message : message(getState()),
-            action: { label: t('common.undo'), onPress: () => void undo() },
-          });
-        }
-        return true;
-      }
+      if (!outcome) return null;
+      if (outcome.ok) return outcome.undo;
 
       haptics.warn();
       const full = outcome.error.details?.full;
       if (!full) {
         feedback.notify({ message: errorText(t, outcome.error) });
-        return false;
+        return null;
       }
       const { title: taskTitle, projectId } = taskIn(wanted, getState());
       const waits = await feedback.confirmLater({ full, taskTitle, projectId });
-      return waits && save(redirectedToLater(wanted, full.quadrant), options);
-    },
-    [dispatch, feedback, getState, haptics, t],
-  );
+      return waits ? apply(redirectedToLater(wanted, full.quadrant), seen) : null;
+    }
+
+    return async function save(
+      wanted: Save | Save[],
+      { message, onUndo, onSaved, seen }: SaveOptions = {},
+    ): Promise<boolean> {
+      const undos: Save[] = [];
+      for (const part of [wanted].flat()) {
+        const undo = await apply(part, seen);
+        if (!undo) return false;
+        undos.unshift(undo);
+        onSaved?.(undo);
+      }
+      if (message) {
+        feedback.notify({
+          message: typeof message === 'string' ? message : message(getState()),
+          action: {
+            label: t('common.undo'),
+            onPress: async () => (await save(undos)) && onUndo?.(),
+          },
+        });
+      }
+      return true;
+    };
+  }, [dispatch, feedback, getState, haptics, t]);
 }

@@ -14,6 +14,8 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   icon?: LucideIcon;
   trailing?: ReactNode;
+  /** The same text with parts marked. It lies behind the input, which grows with it. */
+  marked?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -32,6 +34,7 @@ export function TextField({
   hint,
   icon,
   trailing,
+  marked,
   style,
   onFocus,
   onBlur,
@@ -40,6 +43,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const textStyle = [styles.input, input.multiline && styles.multiline, style];
 
   return (
     <View style={styles.field}>
@@ -54,24 +58,31 @@ export function TextField({
             <Icon icon={icon} />
           </View>
         )}
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          placeholder={labelInside ? label : undefined}
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.primary}
-          keyboardAppearance={scheme}
-          {...input}
-          style={[styles.input, input.multiline && styles.multiline, style]}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-        />
+        <View style={styles.layers}>
+          {marked !== undefined && (
+            <Text aria-hidden style={[textStyle, styles.marked]}>
+              {marked}
+            </Text>
+          )}
+          <TextInput
+            aria-label={label}
+            aria-invalid={!!error}
+            placeholder={labelInside ? label : undefined}
+            placeholderTextColor={colors.muted}
+            selectionColor={colors.primary}
+            keyboardAppearance={scheme}
+            {...input}
+            style={[textStyle, marked !== undefined && styles.overMarks]}
+            onFocus={(event) => {
+              setFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              onBlur?.(event);
+            }}
+          />
+        </View>
         {trailing}
       </View>
       <FieldError>{error}</FieldError>
@@ -98,9 +109,11 @@ const useStyles = themedStyles((colors) => ({
   focused: { padding: 0, borderWidth: 2, borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   icon: { paddingLeft: space.md },
+  layers: { flex: 1, flexDirection: 'row' },
+  marked: { color: 'transparent' },
+  overMarks: { position: 'relative', marginLeft: '-100%' },
   input: {
-    flex: 1,
-    minWidth: 0,
+    width: '100%',
     minHeight: size.touch,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -2,12 +2,12 @@ import { QUADRANTS } from '@fourmost/core';
 import { space } from '@fourmost/theme';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { DragArea } from './drag/DragArea';
 import { QuadrantCard } from './QuadrantCard';
 
 const TWO_BY_TWO = [QUADRANTS.slice(0, 2), QUADRANTS.slice(2)];
 
-/** The four quadrants, filling their parent: the whole account's, or one project's share. */
-export function MatrixGrid({ projectId }: { projectId?: string }) {
+function Quadrants({ projectId }: { projectId?: string }) {
   const { isCramped } = useLayout();
 
   if (isCramped) {
@@ -31,6 +31,15 @@ export function MatrixGrid({ projectId }: { projectId?: string }) {
         </View>
       ))}
     </View>
+  );
+}
+
+/** The four quadrants, filling their parent: the whole account's, or one project's share. */
+export function MatrixGrid({ projectId }: { projectId?: string }) {
+  return (
+    <DragArea>
+      <Quadrants projectId={projectId} />
+    </DragArea>
   );
 }
 

@@ -2,7 +2,7 @@ import type { Quadrant } from '@fourmost/core';
 import { radius, size, space } from '@fourmost/theme';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useMemo } from 'react';
+import { memo, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -16,6 +16,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { QuadrantGauge } from '../tasks/QuadrantGauge';
 import { TaskRow } from '../tasks/TaskRow';
+import { DragContext } from './drag/dragBoard';
 import { useQuadrantTasks } from './useQuadrantTasks';
 import { useRowsBelow } from './useRowsBelow';
 
@@ -32,6 +33,7 @@ export const QuadrantCard = memo(function QuadrantCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const board = use(DragContext);
   const { isWide } = useLayout();
   const { count, limit } = useSlots(quadrant);
   const hasData = useAppSelector((state) => state.sync.hasData);
@@ -48,7 +50,12 @@ export const QuadrantCard = memo(function QuadrantCard({
   const openList = () => navigation.navigate('Quadrant', { quadrant, projectId });
 
   return (
-    <View role="group" aria-label={name} style={styles.card}>
+    <View
+      ref={(view) => board?.setCard(quadrant, view)}
+      role="group"
+      aria-label={name}
+      style={styles.card}
+    >
       <Touchable
         label={[`${name} ${slotsText(count, limit)}`, share].filter(Boolean).join(', ')}
         onPress={openList}
@@ -64,7 +71,12 @@ export const QuadrantCard = memo(function QuadrantCard({
         contentContainerStyle={styles.rows}
       >
         {drawn.map((task) => (
-          <View key={task.id} style={styles.row} onLayout={(event) => onRowLayout(task.id, event)}>
+          <View
+            key={task.id}
+            style={styles.row}
+            onStartShouldSetResponderCapture={() => board?.press(task) ?? false}
+            onLayout={(event) => onRowLayout(task.id, event)}
+          >
             <TaskRow task={task} compact={!isWide} />
           </View>
         ))}

@@ -1,15 +1,13 @@
 import { DO_NOW_LIMIT, updating } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSlots, useUser } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
-import { IconButton } from '../common/IconButton';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
 import { SettingsCard } from '../common/SettingsCard';
 import { SlotMeter } from '../common/SlotMeter';
+import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
 export function LimitSettings() {
@@ -23,25 +21,14 @@ export function LimitSettings() {
   return (
     <SettingsCard icon={QUADRANT_ICONS.DO_NOW} color="DO_NOW" title={t('settings.limit.title')}>
       <View style={styles.body}>
-        <View style={styles.stepper}>
-          <IconButton
-            outlined
-            icon={Minus}
-            label={t('settings.limit.lower')}
-            disabled={limit <= DO_NOW_LIMIT.min}
-            onPress={() => setLimit(limit - 1)}
-          />
-          <Text variant="cardTitle" centered fills aria-live="polite">
-            {t('common.taskCount', { count: limit })}
-          </Text>
-          <IconButton
-            outlined
-            icon={Plus}
-            label={t('settings.limit.raise')}
-            disabled={limit >= DO_NOW_LIMIT.max}
-            onPress={() => setLimit(limit + 1)}
-          />
-        </View>
+        <Stepper
+          {...DO_NOW_LIMIT}
+          value={limit}
+          text={t('common.taskCount', { count: limit })}
+          lessLabel={t('settings.limit.lower')}
+          moreLabel={t('settings.limit.raise')}
+          onChange={setLimit}
+        />
         <SlotMeter quadrant="DO_NOW" count={count} limit={limit} height={6} />
         <Text variant="caption" color={count > limit ? 'warning' : 'muted'}>
           {count > limit ? t('settings.limit.over', { taken: count }) : t('settings.limit.hint')}
@@ -53,5 +40,4 @@ export function LimitSettings() {
 
 const styles = StyleSheet.create({
   body: { gap: space.md, padding: space.lg },
-  stepper: { flexDirection: 'row', alignItems: 'center' },
 });

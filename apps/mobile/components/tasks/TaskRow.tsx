@@ -1,15 +1,53 @@
 import type { Task } from '@fourmost/core';
-import { space } from '@fourmost/theme';
+import { size, space, tint } from '@fourmost/theme';
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../hooks/useTheme';
 import { Icon } from '../common/Icon';
 import { QuadrantChip } from '../common/QuadrantChip';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { Ring } from './Ring';
 import { TaskCheck } from './TaskCheck';
 import { useTaskFacts } from './useTaskFacts';
+
+function TaskTexts({
+  title,
+  facts,
+  compact,
+}: {
+  title: string;
+  facts: ReturnType<typeof useTaskFacts>;
+  compact?: boolean;
+}) {
+  return (
+    <View style={styles.texts}>
+      <Text variant={compact ? 'row' : 'bodyMedium'} numberOfLines={compact ? 2 : 3}>
+        {title}
+      </Text>
+      {facts.length > 0 && (
+        <View style={styles.facts}>
+          {facts.map(({ icon, text, color = 'muted' }, index) => (
+            <View key={index} style={styles.fact}>
+              <Icon icon={icon} size={12} color={color} />
+              <Text
+                variant={compact ? 'micro' : 'caption'}
+                color={color}
+                numberOfLines={1}
+                style={styles.factText}
+              >
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
 
 interface TaskRowProps {
   task: Task;
@@ -42,36 +80,47 @@ export const TaskRow = memo(function TaskRow({
         onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
         style={[styles.body, compact && styles.compactBody]}
       >
-        <View style={styles.texts}>
-          <Text variant={compact ? 'row' : 'bodyMedium'} numberOfLines={compact ? 2 : 3}>
-            {task.title}
-          </Text>
-          {facts.length > 0 && (
-            <View style={styles.facts}>
-              {facts.map(({ icon, text, color = 'muted' }, index) => (
-                <View key={index} style={styles.fact}>
-                  <Icon icon={icon} size={12} color={color} />
-                  <Text
-                    variant={compact ? 'micro' : 'caption'}
-                    color={color}
-                    numberOfLines={1}
-                    style={styles.factText}
-                  >
-                    {text}
-                  </Text>
-                </View>
-              ))}
-            </View>
-          )}
-        </View>
+        <TaskTexts title={task.title} facts={facts} compact={compact} />
         {showsQuadrant && <QuadrantChip quadrant={task.quadrant} />}
       </Touchable>
     </View>
   );
 });
 
+interface SelectableTaskRowProps {
+  task: Task;
+  isSelected: boolean;
+  onToggle(id: string): void;
+}
+
+export const SelectableTaskRow = memo(function SelectableTaskRow({
+  task,
+  isSelected,
+  onToggle,
+}: SelectableTaskRowProps) {
+  const facts = useTaskFacts(task, true);
+  const backgroundColor = tint(useColors().primary);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={task.title}
+      onPress={() => onToggle(task.id)}
+      style={[styles.row, isSelected && { backgroundColor }]}
+    >
+      <View style={styles.box}>
+        <Ring square color="primary" mark={isSelected && Check} />
+      </View>
+      <View style={styles.body}>
+        <TaskTexts title={task.title} facts={facts} />
+      </View>
+    </Touchable>
+  );
+});
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  box: { width: size.touch, alignItems: 'center', justifyContent: 'center' },
   compactRow: { marginLeft: -3 },
   body: {
     flex: 1,

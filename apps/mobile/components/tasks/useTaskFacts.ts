@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectStepsOf } from '../../store/selectors/records';
+import { selectStepProgress } from '../../store/selectors/records';
 
 interface Fact {
   icon: LucideIcon;
@@ -25,10 +25,7 @@ export function useTaskFacts(task: Task, withProject: boolean) {
   const { t } = useTranslation();
   const dates = useDates();
   const project = useRecord('project', withProject ? task.projectId : null);
-  const progress = useAppSelector((state) => {
-    const steps = selectStepsOf(state, task.id);
-    return steps.length > 0 && `${steps.filter((step) => step.done).length}/${steps.length}`;
-  });
+  const progress = useAppSelector((state) => selectStepProgress(state, task.id));
 
   const facts: Fact[] = [];
   if (task.status === 'OPEN' && task.dueDate) {

@@ -2,6 +2,7 @@ import { onDemand } from '../../components/common/onDemand';
 import type { Routes } from '../route';
 
 export interface AboutParams {
+  Welcome: undefined;
   About: undefined;
   Privacy: undefined;
   Terms: undefined;
@@ -10,6 +11,7 @@ export interface AboutParams {
 }
 
 export const aboutRoutes: Routes<AboutParams> = {
+  Welcome: { path: 'welcome', screen: onDemand(() => import('../../screens/about/WelcomeScreen')) },
   About: {
     path: 'about',
     screen: onDemand(() => import('../../screens/about/AboutScreen')),

@@ -1,5 +1,15 @@
+import { onDemand } from '../../components/common/onDemand';
 import type { Routes } from '../route';
 
-export interface DailyParams {}
+export interface DailyParams {
+  Due: undefined;
+  Insights: undefined;
+}
 
-export const dailyRoutes: Routes<DailyParams> = {};
+export const dailyRoutes: Routes<DailyParams> = {
+  Due: { path: 'due', screen: onDemand(() => import('../../screens/matrix/DueScreen')) },
+  Insights: {
+    path: 'insights',
+    screen: onDemand(() => import('../../screens/insights/InsightsScreen')),
+  },
+};

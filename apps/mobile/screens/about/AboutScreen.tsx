@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Shield from 'lucide-react-native/icons/shield';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,11 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>) {
       <BrandHeading level={2} />
       <RowCard>
         <ListRow icon={Info} title={t('about.version')} value={Constants.expoConfig?.version} />
+        <ListRow
+          icon={LayoutGrid}
+          title={t('onboarding.title')}
+          onPress={() => navigation.navigate('Welcome')}
+        />
         <ListRow
           icon={Shield}
           title={t('about.privacy.title')}

@@ -1,18 +1,19 @@
 import { QUADRANTS } from '@fourmost/core';
 import { space } from '@fourmost/theme';
 import { useNavigation } from '@react-navigation/native';
-import BookCheck from 'lucide-react-native/icons/book-check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
+import { MatrixActions } from '../../components/matrix/MatrixActions';
 import { MatrixGrid } from '../../components/matrix/MatrixGrid';
+import { WaitingOffer } from '../../components/matrix/WaitingOffer';
 import { useDates } from '../../hooks/useDates';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWelcome } from '../../hooks/useWelcome';
 
 export default function MatrixScreen() {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export default function MatrixScreen() {
     ({ sync, records }) =>
       sync.hasData && QUADRANTS.every((quadrant) => records.open[quadrant].length === 0),
   );
+  useWelcome(isEmpty);
   const add = { icon: Plus, label: t('tasks.add'), onPress: () => navigation.navigate('NewTask') };
 
   return (
@@ -29,15 +31,10 @@ export default function MatrixScreen() {
       title={dates.full(dates.today)}
       scrolls={false}
       width="full"
-      actions={
-        <IconButton
-          icon={BookCheck}
-          label={t('matrix.logbook.title')}
-          onPress={() => navigation.navigate('Logbook')}
-        />
-      }
+      actions={<MatrixActions />}
     >
       <View style={styles.page}>
+        <WaitingOffer />
         {isEmpty ? (
           <EmptyState
             icon={LayoutGrid}

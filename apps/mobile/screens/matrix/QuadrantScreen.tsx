@@ -1,33 +1,79 @@
 import { space } from '@fourmost/theme';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
 import { LongList } from '../../components/common/LongList';
 import { QUADRANT_ICONS } from '../../components/common/quadrantIcons';
 import { Screen } from '../../components/common/Screen';
+import { SelectionBar } from '../../components/matrix/SelectionBar';
 import { useQuadrantTasks } from '../../components/matrix/useQuadrantTasks';
+import { useTaskFilters } from '../../components/matrix/useTaskFilters';
 import { QuadrantGauge } from '../../components/tasks/QuadrantGauge';
-import { TaskRow } from '../../components/tasks/TaskRow';
+import { SelectableTaskRow, TaskRow } from '../../components/tasks/TaskRow';
 import type { ScreenProps } from '../../navigation/params';
+
+function toggled(ids: ReadonlySet<string> | null, id: string) {
+  const next = new Set(ids);
+  if (!next.delete(id)) next.add(id);
+  return next;
+}
 
 export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadrant'>) {
   const { t } = useTranslation();
   const { quadrant, projectId } = route.params;
   const tasks = useQuadrantTasks(quadrant, projectId);
+  const { filters, chosen, choose, shown } = useTaskFilters(tasks);
+  const [selectedIds, select] = useState<ReadonlySet<string> | null>(null);
+  const toggle = useCallback((id: string) => select((ids) => toggled(ids, id)), []);
+  // Only what the filter shows is acted on.
+  const selected = selectedIds && shown.filter(({ id }) => selectedIds.has(id));
+
+  const actions = selected ? (
+    <>
+      <IconButton
+        icon={CheckCheck}
+        label={t('daily.selection.all')}
+        onPress={() => select(new Set(shown.map(({ id }) => id)))}
+      />
+      <IconButton icon={X} label={t('daily.selection.stop')} onPress={() => select(null)} />
+    </>
+  ) : (
+    tasks.length > 0 && (
+      <IconButton
+        icon={ListChecks}
+        label={t('daily.selection.start')}
+        onPress={() => select(new Set())}
+      />
+    )
+  );
+  const footer = selected ? (
+    <SelectionBar quadrant={quadrant} tasks={selected} onDone={() => select(null)} />
+  ) : (
+    <Button
+      icon={Plus}
+      label={t('tasks.add')}
+      onPress={() => navigation.navigate('NewTask', route.params)}
+    />
+  );
 
   return (
     <Screen
-      title={t(`common.quadrants.${quadrant}`)}
-      scrolls={false}
-      footer={
-        <Button
-          icon={Plus}
-          label={t('tasks.add')}
-          onPress={() => navigation.navigate('NewTask', { quadrant, projectId })}
-        />
+      title={
+        selected
+          ? t('daily.selection.count', { count: selected.length })
+          : t(`common.quadrants.${quadrant}`)
       }
+      scrolls={false}
+      actions={actions}
+      footer={footer}
     >
       <View style={styles.head}>
         <QuadrantGauge
@@ -35,9 +81,35 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
           title={t(`common.quadrantMeanings.${quadrant}`)}
           caption={projectId && t('matrix.inProject', { count: tasks.length })}
         />
+        {filters.length > 0 && (
+          <ScrollView horizontal style={styles.filters} contentContainerStyle={styles.chips}>
+            <Chip label={t('common.all')} selected={!chosen} onPress={() => choose(null)} />
+            {filters.map(({ id, label }) => (
+              <Chip
+                key={id}
+                label={label}
+                selected={id === chosen?.id}
+                onPress={() => choose(id)}
+              />
+            ))}
+          </ScrollView>
+        )}
       </View>
       {tasks.length > 0 ? (
-        <LongList items={tasks} renderRow={(task) => <TaskRow task={task} />} />
+        <LongList
+          items={shown}
+          renderRow={(task) =>
+            selectedIds ? (
+              <SelectableTaskRow
+                task={task}
+                isSelected={selectedIds.has(task.id)}
+                onToggle={toggle}
+              />
+            ) : (
+              <TaskRow task={task} />
+            )
+          }
+        />
       ) : (
         <EmptyState
           icon={QUADRANT_ICONS[quadrant]}
@@ -50,4 +122,8 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  head: { gap: space.sm, padding: space.lg, paddingBottom: 0 },
+  filters: { marginHorizontal: -space.lg },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+});

@@ -58,3 +58,13 @@ export const selectStepsOf = selectorOfChildren(
 
 export const selectLimit = (state: RootState, quadrant: Quadrant) =>
   limitOf(quadrant, state.records.user?.doNowLimit ?? DO_NOW_LIMIT.initial);
+
+/** How many more tasks a quadrant takes. */
+export const selectRoom = (state: RootState, quadrant: Quadrant) =>
+  Math.max(0, selectLimit(state, quadrant) - state.records.open[quadrant].length);
+
+/** "2/3", or null for a task without steps. */
+export function selectStepProgress(state: RootState, taskId: string) {
+  const steps = selectStepsOf(state, taskId);
+  return steps.length > 0 ? `${steps.filter((step) => step.done).length}/${steps.length}` : null;
+}

@@ -1,4 +1,4 @@
-import type { Locale } from '@fourmost/core';
+import type { Day, LimitedQuadrant, Locale } from '@fourmost/core';
 import type { Accent, Scheme } from '@fourmost/theme';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { recordsChanged } from './recordsSlice';
@@ -10,6 +10,8 @@ export interface Preferences {
   /** The last account's language, or one chosen on Sign-in. Null follows the device. */
   locale: Locale | null;
   onboarded: boolean;
+  /** The day on which the offer of a waiting task was last put off, by quadrant. */
+  offersPutOff: Partial<Record<LimitedQuadrant, Day>>;
   contactOrder: 'name' | 'lastContact';
   dueReminders: boolean;
   reviewReminder: boolean;
@@ -22,6 +24,7 @@ const initialState: Preferences = {
   accent: 'blue',
   locale: null,
   onboarded: false,
+  offersPutOff: {},
   contactOrder: 'name',
   dueReminders: false,
   reviewReminder: false,

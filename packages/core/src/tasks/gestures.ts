@@ -65,3 +65,17 @@ export const redirectedToLater = (save: Save, full: LimitedQuadrant): Save => ({
       : intent,
   ),
 });
+
+/** One save for the plain tasks, and an action for each repeat. */
+export function completingAll(
+  tasks: readonly Task[],
+  stepsOf: (task: Task) => readonly Step[],
+  today: Day,
+): Save[] {
+  const saves = tasks.map((task) => completing(task, stepsOf(task), today));
+  const plain = saves.flatMap(({ isAction, intents }) => (isAction ? [] : intents));
+  return [
+    ...(plain.length > 0 ? [{ intents: plain }] : []),
+    ...saves.filter(({ isAction }) => isAction),
+  ];
+}

@@ -1,2 +1,4 @@
+export * from './due';
 export * from './gestures';
 export * from './repeat';
+export * from './waiting';

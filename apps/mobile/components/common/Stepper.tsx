@@ -1,0 +1,45 @@
+import { space } from '@fourmost/theme';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  value: number;
+  min: number;
+  max: number;
+  /** The value in words. */
+  text: string;
+  lessLabel: string;
+  moreLabel: string;
+  onChange(value: number): void;
+}
+
+export function Stepper({ value, min, max, text, lessLabel, moreLabel, onChange }: StepperProps) {
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        outlined
+        icon={Minus}
+        label={lessLabel}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="cardTitle" centered fills aria-live="polite">
+        {text}
+      </Text>
+      <IconButton
+        outlined
+        icon={Plus}
+        label={moreLabel}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,69 @@
+import { QUADRANTS } from '@fourmost/core';
+import { isDueBy } from '@fourmost/core/tasks';
+import { useNavigation } from '@react-navigation/native';
+import { createSelector } from '@reduxjs/toolkit';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RootState } from '../../store/rootReducer';
+import { RowCard } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+
+const selectDueCount = createSelector(
+  [(state: RootState) => state.records.open, (state: RootState) => state.device.today],
+  (open, today) =>
+    QUADRANTS.reduce(
+      (sum, quadrant) => sum + open[quadrant].filter((task) => isDueBy(task, today)).length,
+      0,
+    ),
+);
+
+export function MatrixActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dueCount = useAppSelector(selectDueCount);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+
+  function open(screen: 'Insights' | 'Logbook') {
+    setMenuOpen(false);
+    navigation.navigate(screen);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={CalendarClock}
+        count={dueCount}
+        label={dueCount > 0 ? t('daily.due.button', { count: dueCount }) : t('daily.due.title')}
+        onPress={() => navigation.navigate('Due')}
+      />
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('matrix.menu')}
+        onPress={() => setMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <Sheet title={t('matrix.menu')} onClose={() => setMenuOpen(false)}>
+          <RowCard>
+            <ListRow
+              icon={ChartColumn}
+              title={t('insights.title')}
+              onPress={() => open('Insights')}
+            />
+            <ListRow
+              icon={BookCheck}
+              title={t('matrix.logbook.title')}
+              onPress={() => open('Logbook')}
+            />
+          </RowCard>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { stepFields } from '@fourmost/core';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { useDraftGuard } from '../../hooks/useDraftGuard';
+import { useForm } from '../../hooks/useForm';
+import { IconButton } from '../common/IconButton';
+import { TextField, type TextFieldProps } from '../common/TextField';
+
+interface StepFieldProps extends Pick<TextFieldProps, 'label' | 'icon' | 'autoFocus'> {
+  title?: string;
+  onSubmit(title: string): void;
+}
+
+const schema = stepFields.pick({ title: true });
+
+/** Keeps the focus after Enter, so that a list is typed in one go. */
+export function StepField({ title = '', onSubmit, ...field }: StepFieldProps) {
+  const { t } = useTranslation();
+  const form = useForm({ schema, initialValues: { title }, onSubmit: submit });
+  useDraftGuard(form.dirty);
+
+  function submit(cleaned: { title: string }) {
+    onSubmit(cleaned.title);
+    form.set({ title });
+  }
+
+  return (
+    <TextField
+      {...field}
+      {...form.text('title')}
+      labelInside
+      enterKeyHint="done"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onSubmitEditing={form.submit}
+      trailing={
+        form.values.title !== '' && (
+          <IconButton icon={Check} label={t('common.save')} onPress={form.submit} />
+        )
+      }
+    />
+  );
+}
