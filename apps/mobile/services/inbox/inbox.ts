@@ -1,0 +1,53 @@
+import type {
+  AuthorizeRequest,
+  CalendarEvent,
+  ExchangeRequest,
+  TimeSpan,
+} from '@fourmost/core/mailbox';
+import type { Api } from '../api/api';
+import { reserveConsentWindow } from './consentWindow';
+import { deviceCalendar } from './deviceCalendar';
+import { createRelay, type Relay } from './relay';
+
+export type ConsentRequest = Pick<AuthorizeRequest, 'provider' | 'loginHint'>;
+
+/** Where the provider's consent page shows, and how its answer comes back. */
+export interface ConsentWindow extends Pick<AuthorizeRequest, 'returnTo'> {
+  windowName?: string;
+  close(): void;
+}
+
+/** `blocked` can be changed only in the phone's settings. */
+export type CalendarAccess = 'granted' | 'askable' | 'blocked';
+
+export interface DeviceCalendar {
+  access(): Promise<CalendarAccess>;
+  askAccess(): Promise<CalendarAccess>;
+  /** Null unless the account is on this phone and its calendars may be read. */
+  eventsOf(accountEmail: string, span: TimeSpan): Promise<CalendarEvent[] | null>;
+}
+
+export interface Inbox {
+  relay: Relay;
+  /** Call it straight from the tap: a browser opens no window later. Null if it blocks even that. */
+  askConsent(request: ConsentRequest): Promise<ExchangeRequest | null>;
+  /** A browser has none. */
+  deviceCalendar: DeviceCalendar | null;
+}
+
+export function createInbox(api: Api): Inbox {
+  const relay = createRelay(api);
+  return {
+    relay,
+    deviceCalendar,
+    async askConsent(request) {
+      const consentWindow = reserveConsentWindow();
+      if (!consentWindow) return null;
+      try {
+        return await (await import('./consent')).promptForConsent(relay, request, consentWindow);
+      } finally {
+        consentWindow.close();
+      }
+    },
+  };
+}
