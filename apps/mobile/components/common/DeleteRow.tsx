@@ -1,0 +1,6 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { ListRow } from './ListRow';
+
+export function DeleteRow(props: { title: string; onPress(): void }) {
+  return <ListRow icon={Trash} color="danger" trailing={null} {...props} />;
+}

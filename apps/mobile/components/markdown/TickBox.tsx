@@ -1,0 +1,24 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+import { Icon } from '../common/Icon';
+
+/** The `[ ]` or `[x]` that starts a list item. */
+export function TickBox({ isTicked, style }: { isTicked: boolean } & Pick<ViewProps, 'style'>) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(isTicked ? 'projects.note.ticked' : 'projects.note.unticked')}
+      style={style}
+    >
+      <Icon
+        icon={isTicked ? SquareCheck : Square}
+        size={16}
+        color={isTicked ? 'success' : 'muted'}
+      />
+    </View>
+  );
+}

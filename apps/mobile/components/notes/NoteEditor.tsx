@@ -1,0 +1,116 @@
+import { NOTES_MAX } from '@fourmost/core';
+import { outlineOf } from '@fourmost/core/notes';
+import { radius, space } from '@fourmost/theme';
+import { useIsFocused } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useDraftGuard } from '../../hooks/useDraftGuard';
+import { useRecord } from '../../hooks/useRecords';
+import { useRemove } from '../../hooks/useRemove';
+import { themedStyles } from '../../hooks/useTheme';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { FailureBanner } from '../common/FailureBanner';
+import { IconButton } from '../common/IconButton';
+import { Screen } from '../common/Screen';
+import { Markdown } from '../markdown/Markdown';
+import { OtherVersions } from '../sync/OtherVersions';
+import { NoteFacts } from './NoteFacts';
+import { NoteInput } from './NoteInput';
+import { useNoteDraft } from './useNoteDraft';
+
+/** `newIn` is the project of a note that does not exist yet. */
+export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: string | null }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const remove = useRemove('note');
+  const [{ id, projectId, text, status }, draft] = useNoteDraft(noteId, newIn);
+  const isStored = !!useRecord('note', id);
+  const [isWriting, setWriting] = useState(text === '');
+  const leave = useDraftGuard(status === 'tooLong');
+
+  function switchView() {
+    draft.save();
+    setWriting(!isWriting);
+  }
+
+  async function askToDelete() {
+    draft.save();
+    if (await remove(id, outlineOf(text).title || t('projects.note.untitled'))) leave();
+  }
+
+  return (
+    <Screen
+      title={t('projects.note.title')}
+      scrolls={false}
+      actions={
+        isStored && (
+          <IconButton
+            icon={Trash}
+            color="danger"
+            label={t('projects.note.delete.action')}
+            onPress={askToDelete}
+          />
+        )
+      }
+      footer={
+        <Button
+          variant={isWriting ? 'outline' : 'primary'}
+          icon={isWriting ? Eye : Pencil}
+          label={t(isWriting ? 'projects.note.preview' : 'common.edit')}
+          disabled={isWriting && text === ''}
+          onPress={switchView}
+        />
+      }
+    >
+      <View style={styles.page}>
+        <NoteFacts projectId={projectId} status={status} onFile={(to) => draft.file(to)} />
+        <FailureBanner
+          message={status === 'tooLong' ? t('projects.note.tooLong', { max: NOTES_MAX }) : null}
+        />
+        {status === 'deleted' && isFocused && (
+          <Banner
+            icon={Trash}
+            color="warning"
+            message={t('projects.note.deletedElsewhere')}
+            trailing={
+              <Button
+                variant="text"
+                label={t('projects.note.keep')}
+                onPress={() => draft.type(text)}
+              />
+            }
+          />
+        )}
+        <OtherVersions itemId={id} onUse={(other) => draft.swapIn(other)} />
+        <View style={styles.paper}>
+          {isWriting ? (
+            <NoteInput value={text} onChangeText={(typed) => draft.type(typed)} />
+          ) : (
+            <ScrollView tabIndex={0} contentContainerStyle={styles.preview}>
+              <Markdown>{text}</Markdown>
+            </ScrollView>
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+  paper: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
+  preview: { padding: space.lg },
+}));

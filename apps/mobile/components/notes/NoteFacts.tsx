@@ -1,0 +1,57 @@
+import { fitTitle } from '@fourmost/core';
+import type { NoteDraft } from '@fourmost/core/drafts';
+import { space } from '@fourmost/theme';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Folder from 'lucide-react-native/icons/folder';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRecord } from '../../hooks/useRecords';
+import { Chip } from '../common/Chip';
+import { Text } from '../common/Text';
+import { RecordPicker } from '../search/RecordField';
+
+interface NoteFactsProps extends Pick<NoteDraft['state'], 'projectId' | 'status'> {
+  onFile(projectId: string | null): void;
+}
+
+/** Where a note is filed, and whether it is saved. */
+export function NoteFacts({ projectId, status, onFile }: NoteFactsProps) {
+  const { t } = useTranslation();
+  const project = useRecord('project', projectId);
+  const [isFiling, setFiling] = useState(false);
+  return (
+    <View style={styles.facts}>
+      <Chip
+        icon={Folder}
+        trailingIcon={ChevronDown}
+        label={project ? fitTitle(project.name, 24).title : t('projects.unfiled')}
+        about={t('projects.note.move')}
+        onPress={() => setFiling(true)}
+      />
+      {(status === 'saved' || status === 'typing') && (
+        <Text variant="caption" color="muted">
+          {t(`projects.note.${status}`)}
+        </Text>
+      )}
+      {isFiling && (
+        <RecordPicker
+          entity="project"
+          value={projectId}
+          onPick={onFile}
+          onClose={() => setFiling(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,81 @@
+import { dayOf, perQuadrant, type Project } from '@fourmost/core';
+import { plainText } from '@fourmost/core/notes';
+import { snippetOf, termsNotIn, type Terms } from '@fourmost/core/search';
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Check from 'lucide-react-native/icons/check';
+import Folder from 'lucide-react-native/icons/folder';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../hooks/useDates';
+import { useRecord } from '../../hooks/useRecords';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectOpenTasksIn } from '../../store/selectors/projects';
+import { IconBadge } from '../common/IconBadge';
+import { QUADRANT_ICONS } from '../common/quadrantIcons';
+import { ContactRow } from '../crm/ContactRow';
+import { NoteRow } from '../notes/NoteRow';
+import { dotted, RecordRow } from './RecordRow';
+import type { Found, FoundTask } from './useFindings';
+
+/** Made once, so that React passes over a badge that a key leaves as it was. */
+const TASK_BADGES = {
+  ...perQuadrant((quadrant) => <IconBadge icon={QUADRANT_ICONS[quadrant]} color={quadrant} />),
+  DONE: <IconBadge icon={Check} color="muted" />,
+  ARCHIVED: <IconBadge icon={Archive} color="muted" />,
+};
+
+function FoundTaskRow({ task, terms }: { task: FoundTask; terms: Terms }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const project = useRecord('project', task.projectId);
+  const { id, title, status, quadrant, step } = task;
+  const place = status === 'OPEN' ? t(`common.quadrants.${quadrant}`) : t(`tasks.status.${status}`);
+  const day = status === 'OPEN' ? task.dueDate : dayOf(task.completedAt ?? task.updatedAt);
+
+  return (
+    <RecordRow
+      leading={TASK_BADGES[status === 'OPEN' ? quadrant : status]}
+      title={title}
+      detail={snippetOf(
+        step?.title ?? dotted(task.delegateTo, task.notes),
+        termsNotIn(title, terms),
+        plainText,
+      )}
+      caption={dotted(place, day && dates.short(day), project?.name)}
+      terms={terms}
+      onPress={() => navigation.navigate('TaskDetail', { id })}
+    />
+  );
+}
+
+function FoundProjectRow({
+  project: { id, name, status },
+  terms,
+}: {
+  project: Project;
+  terms: Terms;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useAppSelector((state) => selectOpenTasksIn(state, id).length);
+  return (
+    <RecordRow
+      leading={<IconBadge icon={Folder} />}
+      title={name}
+      caption={dotted(
+        status === 'CLOSED' && t('projects.closed'),
+        t('projects.openCount', { count }),
+      )}
+      terms={terms}
+      onPress={() => navigation.navigate('Project', { id })}
+    />
+  );
+}
+
+export function FoundRow({ record, terms }: { record: Found; terms: Terms }) {
+  if ('quadrant' in record) return <FoundTaskRow task={record} terms={terms} />;
+  if ('body' in record) return <NoteRow note={record} terms={terms} />;
+  if ('company' in record) return <ContactRow contact={record} terms={terms} />;
+  return <FoundProjectRow project={record} terms={terms} />;
+}

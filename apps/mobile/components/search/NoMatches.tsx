@@ -1,0 +1,19 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { EmptyState } from '../common/EmptyState';
+
+/** At the top and scrolling, because the keyboard takes half of the screen. */
+export function NoMatches() {
+  const { t } = useTranslation();
+  return (
+    <ScrollView role="status">
+      <EmptyState
+        icon={SearchX}
+        color="muted"
+        title={t('search.none.title')}
+        message={t('search.none.message')}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,33 @@
+import { space } from '@fourmost/theme';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/common/Screen';
+import { QueryField } from '../../components/search/QueryField';
+import { SearchResults } from '../../components/search/SearchResults';
+import { useTerms } from '../../hooks/useMatches';
+
+/** Holds the query, so that a key does not draw the screen's frame again. */
+function Finder() {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <View style={styles.head}>
+        <QueryField label={t('search.everything')} autoFocus onQuery={setQuery} />
+      </View>
+      <SearchResults terms={useTerms(query)} />
+    </>
+  );
+}
+
+export default function SearchScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('search.title')} scrolls={false}>
+      <Finder />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: space.sm } });

@@ -1,0 +1,3 @@
+export * from './followUps';
+export * from './lastContact';
+export * from './links';
