@@ -2,14 +2,16 @@ import type { Context } from '@fourmost/backend/src/config/context';
 import { findCredentials } from '@fourmost/backend/src/models/user.model';
 import { addAccount, applyIntents } from '../backend/accounts';
 import { TEST_LOGINS, type LoginName } from '../logins';
+import { activitySeed } from './activities';
 import { contactSeed } from './contacts';
 import { historySeed } from './history';
+import { noteSeed } from './notes';
 import { projectSeed } from './projects';
 import type { Seed } from './seed';
 import { taskSeed } from './tasks';
 
 /** A seed comes after those whose items it links to. */
-const SEEDS: Seed[] = [projectSeed, contactSeed, taskSeed, historySeed];
+const SEEDS: Seed[] = [projectSeed, contactSeed, taskSeed, historySeed, noteSeed, activitySeed];
 
 export const sampleData: Seed = (login) => SEEDS.flatMap((seed) => seed(login));
 
