@@ -1,10 +1,5 @@
-const { dirname } = require('node:path');
-const { getConfig } = require('expo/config');
-
-const { name, slug, scheme, version, userInterfaceStyle } = getConfig(
-  dirname(require.resolve('@fourmost/mobile/package.json')),
-  { skipPlugins: true },
-).exp;
+const { name, slug, scheme, version, userInterfaceStyle } =
+  require('@fourmost/mobile/app.json').expo;
 
 module.exports = {
   name,

@@ -1,0 +1,59 @@
+import { openSettings } from 'expo-linking';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { Push } from '../../services/push/contract';
+import { preferencesChanged } from '../../store/slices/preferencesSlice';
+import { ListRow, SwitchRow } from '../common/ListRow';
+import { SettingsCard } from '../common/SettingsCard';
+import { LockScreenTitlesRow } from '../widgets/LockScreenTitlesRow';
+import { HourRow } from './HourRow';
+import { useNotifyPermission } from './useNotifyPermission';
+
+function ReminderCard({ push }: { push: Push }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { dueReminders, reviewReminder } = useAppSelector((state) => state.preferences);
+  const isWanted = dueReminders || reviewReminder;
+  const { isBlocked, ask } = useNotifyPermission(push, isWanted);
+
+  // The wish is kept after a refusal, so that reminders start as soon as they are allowed.
+  const turn = (reminder: 'dueReminders' | 'reviewReminder') => async (isOn: boolean) => {
+    if (isOn) await ask();
+    dispatch(preferencesChanged({ [reminder]: isOn }));
+  };
+
+  return (
+    <SettingsCard icon={Bell} color="warning" title={t('reminders.title')}>
+      <SwitchRow
+        title={t('reminders.due.label')}
+        subtitle={t('reminders.due.hint')}
+        isOn={dueReminders}
+        onChange={turn('dueReminders')}
+      />
+      <SwitchRow
+        title={t('reminders.review.label')}
+        subtitle={t('reminders.review.hint')}
+        isOn={reviewReminder}
+        onChange={turn('reviewReminder')}
+      />
+      {isBlocked && (
+        <ListRow
+          icon={BellOff}
+          color="warning"
+          title={t('reminders.blocked')}
+          onPress={() => void openSettings()}
+        />
+      )}
+      {isWanted && <HourRow />}
+      {dueReminders && <LockScreenTitlesRow />}
+    </SettingsCard>
+  );
+}
+
+export function ReminderSettings() {
+  const { push } = useServices();
+  return push && <ReminderCard push={push} />;
+}

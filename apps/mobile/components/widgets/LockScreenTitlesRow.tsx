@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { preferencesChanged } from '../../store/slices/preferencesSlice';
+import { SwitchRow } from '../common/ListRow';
+
+export function LockScreenTitlesRow() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <SwitchRow
+      title={t('widgets.titles.label')}
+      subtitle={t('widgets.titles.hint')}
+      isOn={useAppSelector((state) => state.preferences.lockScreenTitles)}
+      onChange={(lockScreenTitles) => dispatch(preferencesChanged({ lockScreenTitles }))}
+    />
+  );
+}

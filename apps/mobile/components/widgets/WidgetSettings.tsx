@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../common/ListRow';
+import { SettingsCard } from '../common/SettingsCard';
+
+export function WidgetSettings() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SettingsCard icon={LayoutDashboard} color="success" title={t('widgets.title')}>
+      <ListRow
+        title={t('widgets.row')}
+        subtitle={t('widgets.rowHint')}
+        onPress={() => navigation.navigate('Widgets')}
+      />
+    </SettingsCard>
+  );
+}

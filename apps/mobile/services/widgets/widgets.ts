@@ -1,0 +1,4 @@
+import type { CreateWidgets } from './contract';
+
+/** A browser has no widgets. */
+export const createWidgets: CreateWidgets = () => null;
