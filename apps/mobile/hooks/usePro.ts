@@ -5,7 +5,7 @@ import type { RootState } from '../store/rootReducer';
 import { useAppSelector } from './useStore';
 
 /** The server's last word, never the device's clock: a renewal made while offline still counts. */
-function selectProStatus({ records: { user } }: RootState) {
+function selectProStatus({ records: { user } }: RootState): 'active' | 'lapsed' | 'never' {
   if (user?.isPro) return 'active';
   return user?.proUntil ? 'lapsed' : 'never';
 }

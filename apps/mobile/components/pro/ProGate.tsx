@@ -3,7 +3,7 @@ import { usePro } from '../../hooks/usePro';
 import type { ProFeature } from '../../navigation/routes/pro.routes';
 import { onDemand } from '../common/onDemand';
 
-const Upgrade = onDemand(() => import('./Upgrade'));
+export const Upgrade = onDemand(() => import('./Upgrade'));
 
 interface ProGateProps {
   feature: ProFeature;

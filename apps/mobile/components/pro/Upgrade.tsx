@@ -1,14 +1,84 @@
+import { space } from '@fourmost/theme';
+import { useNavigation } from '@react-navigation/native';
+import Crown from 'lucide-react-native/icons/crown';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePro } from '../../hooks/usePro';
 import type { ProFeature } from '../../navigation/routes/pro.routes';
-import { EmptyState } from '../common/EmptyState';
+import { Button } from '../common/Button';
+import { IconBadge } from '../common/IconBadge';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { Benefits } from './Benefits';
+import { OfferPanel } from './OfferPanel';
+import { useCheckout } from './useCheckout';
 
-export default function Upgrade({ title }: { title: string; feature?: ProFeature }) {
+interface UpgradeProps {
+  title: string;
+  feature?: ProFeature;
+  onUnlocked?(): void;
+}
+
+/** A whole screen, holding all that both stores want shown before a subscription is bought. */
+export default function Upgrade({ title, feature, onUnlocked }: UpgradeProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status } = usePro();
+  const { busyWith, purchase, restore } = useCheckout(onUnlocked);
+  const isActive = status === 'active';
+
+  const footer = isActive ? (
+    <Button label={t('common.done')} onPress={navigation.goBack} />
+  ) : (
+    <OfferPanel label={t(`pro.${status}.buy`)} busy={busyWith === 'purchase'} onPress={purchase} />
+  );
+
   return (
-    <Screen title={title} width="form">
-      <EmptyState icon={Lock} title={t('pro.name')} message={t('common.errors.PRO_REQUIRED')} />
+    <Screen title={title} width="form" footer={footer}>
+      <View style={styles.hero}>
+        <IconBadge icon={isActive ? Crown : Lock} size={64} />
+        <Text heading={2} variant="dialogTitle" centered style={styles.headline}>
+          {t(`pro.${status}.title`)}
+        </Text>
+        <Text color="muted" centered>
+          {t(`pro.${status}.message`)}
+        </Text>
+      </View>
+      <Benefits first={feature} />
+      <View>
+        <Text variant="caption" color="muted" centered>
+          {t('pro.offer.renewal')}
+        </Text>
+        <View style={styles.links}>
+          {!isActive && (
+            <Button
+              variant="text"
+              label={t('pro.restore')}
+              busy={busyWith === 'restore'}
+              onPress={restore}
+              style={styles.link}
+            />
+          )}
+          <Button
+            variant="text"
+            label={t('pro.terms')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <Button
+            variant="text"
+            label={t('pro.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: space.xs },
+  headline: { maxWidth: '100%', marginTop: space.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { maxWidth: '100%' },
+});

@@ -1,7 +1,8 @@
 import { onDemand } from '../../components/common/onDemand';
 import type { Routes } from '../route';
 
-export type ProFeature = 'crm' | 'inbox' | 'voice' | 'widgets';
+export const PRO_FEATURES = ['crm', 'inbox', 'voice', 'widgets'] as const;
+export type ProFeature = (typeof PRO_FEATURES)[number];
 
 export interface ProParams {
   /** `feature` is what the user was reaching for. */

@@ -1,8 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import Upgrade from '../../components/pro/Upgrade';
+import { Upgrade } from '../../components/pro/ProGate';
 import type { ScreenProps } from '../../navigation/params';
+import { PRO_FEATURES } from '../../navigation/routes/pro.routes';
 
-export default function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
+export default function UpgradeScreen({ route, navigation }: ScreenProps<'Upgrade'>) {
   const { t } = useTranslation();
-  return <Upgrade title={t('pro.name')} feature={route.params?.feature} />;
+  return (
+    <Upgrade
+      title={t('pro.name')}
+      feature={PRO_FEATURES.find((feature) => feature === route.params?.feature)}
+      onUnlocked={() => navigation.isFocused() && navigation.goBack()}
+    />
+  );
 }

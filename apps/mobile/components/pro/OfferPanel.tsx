@@ -1,0 +1,65 @@
+import { space } from '@fourmost/theme';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import { failureText } from '../../locales/errorText';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { useBillingAnswer } from './useBillingAnswer';
+
+interface OfferPanelProps {
+  label: string;
+  busy: boolean;
+  onPress(): void;
+}
+
+/** The store's price above the button that buys, or why nothing is on sale. */
+export function OfferPanel(button: OfferPanelProps) {
+  const { t } = useTranslation();
+  const { answer: offer, failure, retry } = useBillingAnswer(useServices().billing.getOffer);
+
+  if (offer === 'noStore') return <Banner icon={Smartphone} message={t('pro.offer.noStore')} />;
+  if (offer === 'notSetUp') {
+    return <Banner icon={CircleAlert} color="warning" message={t('pro.offer.notSetUp')} />;
+  }
+  if (offer === 'unavailable' || failure) {
+    const message = failure ? failureText(t, failure) : t('pro.offer.unavailable');
+    return (
+      <>
+        <Banner icon={CircleAlert} color="warning" message={message} />
+        <Button variant="outline" label={t('common.retry')} onPress={retry} />
+      </>
+    );
+  }
+  return (
+    <>
+      {offer ? (
+        <View accessible style={styles.price}>
+          <Text variant="screenTitle">{offer.price}</Text>
+          <Text color="muted">
+            {t(`pro.offer.per.${offer.period.unit}`, { count: offer.period.count })}
+          </Text>
+        </View>
+      ) : (
+        <View role="progressbar" aria-label={t('common.loading')} style={styles.price}>
+          <Text color="muted">{t('pro.offer.loading')}</Text>
+        </View>
+      )}
+      <Button {...button} disabled={!offer} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: {
+    minHeight: 32,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,79 @@
+import { dayOf } from '@fourmost/core';
+import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Crown from 'lucide-react-native/icons/crown';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+import { useDates } from '../../hooks/useDates';
+import { useFeedback } from '../../hooks/useFeedback';
+import { usePro } from '../../hooks/usePro';
+import { useUser } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { failureText } from '../../locales/errorText';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { SettingsCard } from '../common/SettingsCard';
+import { useBillingAnswer } from './useBillingAnswer';
+import { useCheckout } from './useCheckout';
+
+export function ProSettings() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const { billing } = useServices();
+  const { notify } = useFeedback();
+  const { status } = usePro();
+  const { proUntil } = useUser();
+  const { busyWith, restore } = useCheckout();
+  const subscription = useBillingAnswer(billing.getStatus).answer?.subscription;
+
+  function describeTerm() {
+    const on = (instant: string) => ({ date: dates.date(dayOf(instant)) });
+    if (!proUntil) return t('pro.never.detail');
+    if (status === 'lapsed') return t('pro.lapsed.ended', on(proUntil));
+    if (!subscription) return null;
+    return t(
+      subscription.renews ? 'pro.active.renews' : 'pro.active.ends',
+      on(subscription.expiresAt),
+    );
+  }
+
+  return (
+    <SettingsCard icon={Crown} color="warning" title={t('pro.name')}>
+      <ListRow
+        title={t(`pro.${status}.status`)}
+        color={status === 'active' ? 'success' : undefined}
+        subtitle={describeTerm()}
+      />
+      {status !== 'active' && (
+        <ListRow
+          icon={LockOpen}
+          color="primary"
+          title={t(status === 'never' ? 'pro.upgrade' : 'pro.lapsed.buy')}
+          onPress={() => navigation.navigate('Upgrade')}
+        />
+      )}
+      {subscription && (
+        <ListRow
+          icon={CreditCard}
+          title={t('pro.manage')}
+          trailing={<Icon icon={ExternalLink} size={18} />}
+          onPress={() =>
+            billing
+              .manage(subscription)
+              .catch((thrown) => notify({ message: failureText(t, thrown) }))
+          }
+        />
+      )}
+      <ListRow
+        icon={RotateCcw}
+        title={t('pro.restore')}
+        trailing={busyWith && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
+        onPress={restore}
+      />
+    </SettingsCard>
+  );
+}
