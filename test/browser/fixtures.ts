@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type { Intent } from '@fourmost/core';
 import { test as base, expect, type Page } from '@playwright/test';
+import { sandboxVerifiers } from '../../dev/billing/sandboxVerifiers';
 import {
   startTestServer,
   type AccountOptions,
@@ -42,7 +43,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies
     async ({}, use) => {
-      const server = await startTestServer({ webRoot: WEB_ROOT });
+      const server = await startTestServer({ webRoot: WEB_ROOT, verifiers: sandboxVerifiers });
       await use(server);
       await server.close();
     },

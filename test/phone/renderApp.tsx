@@ -4,7 +4,6 @@ import { act, configure, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../apps/mobile/App';
 import { Unreachable, type Api } from '../../apps/mobile/services/api/api';
-import { createAuth } from '../../apps/mobile/services/auth/auth';
 import { savedSignIn } from '../../apps/mobile/services/auth/savedSignIn';
 import { createServices, type Services } from '../../apps/mobile/services/createServices';
 import { FakeApi } from '../fakes/api';
@@ -54,9 +53,7 @@ export async function createPhone({
     },
   };
   const services: Services = {
-    ...createServices(SERVER_URL),
-    api,
-    auth: createAuth(api),
+    ...createServices(SERVER_URL, api),
     liveUpdates: { listen: () => () => {} },
     network: {
       watch(listener) {

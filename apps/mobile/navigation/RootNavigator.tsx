@@ -40,6 +40,8 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           key={name}
           name={name as keyof StackParams}
           component={screen as ComponentType}
+          // Another prefill opens another form, over the draft that is there.
+          getId={name === 'NewTask' ? ({ params }) => JSON.stringify(params ?? {}) : undefined}
         />
       ))}
     </Stack.Navigator>

@@ -4,12 +4,13 @@ import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import type { Services } from '../services/createServices';
 import { restoreAccount } from './account';
+import { completePurchases } from './middleware/completePurchases';
 import { syncWhenBack } from './middleware/syncWhenBack';
 import { rootReducer, type RootState } from './rootReducer';
 import type { AppDispatch, Listen, Runtime } from './thunk';
 
 /** Work that follows the state whichever screen is open. */
-const LISTENERS: ((listen: Listen) => void)[] = [syncWhenBack];
+const LISTENERS: ((listen: Listen) => void)[] = [syncWhenBack, completePurchases];
 
 const keepingPreferences = (storage: KeyValueStore) =>
   persistReducer<RootState>(

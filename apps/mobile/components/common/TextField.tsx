@@ -1,7 +1,7 @@
 import { fonts, radius, size, space, typography } from '@fourmost/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -71,6 +71,8 @@ export function TextField({
             placeholderTextColor={colors.muted}
             selectionColor={colors.primary}
             keyboardAppearance={scheme}
+            // A browser's text area is two lines high unless told otherwise.
+            {...(marked !== undefined && Platform.OS === 'web' && { rows: 1 })}
             {...input}
             style={[textStyle, marked !== undefined && styles.overMarks]}
             onFocus={(event) => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/useRecords';
@@ -14,6 +15,11 @@ export function AccountSettings() {
   return (
     <SettingsCard icon={ShieldCheck} color="success" title={t('settings.account')}>
       <ListRow icon={AtSign} title={useUser().email} />
+      <ListRow
+        icon={RefreshCw}
+        title={t('sync.title')}
+        onPress={() => navigation.navigate('Sync')}
+      />
       <ListRow
         icon={KeyRound}
         title={t('settings.password.title')}

@@ -1,22 +1,22 @@
 import { taskFields } from '@fourmost/core';
-import { fonts } from '@fourmost/theme';
-import Calendar from 'lucide-react-native/icons/calendar';
+import { withoutPhrases, type Phrase } from '@fourmost/core/capture';
+import { firstOccurrence } from '@fourmost/core/tasks';
 import Forward from 'lucide-react-native/icons/forward';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
-import { useDates } from '../../hooks/useDates';
+import { useToday } from '../../hooks/useDates';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
-import { DaySheet } from '../common/DaySheet';
-import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
+import { DueDateField } from './DueDateField';
 import { PriorityFields } from './PriorityFields';
+import { RepeatField } from './RepeatField';
+import { TitleField } from './TitleField';
 
 export const taskDraft = taskFields.omit({
   status: true,
@@ -25,6 +25,17 @@ export const taskDraft = taskFields.omit({
   waitingFor: true,
 });
 export type TaskDraft = z.output<typeof taskDraft>;
+
+/** A repeat's own first day counts only for a task that has no date. */
+const withPhrases = (draft: TaskDraft, phrases: Phrase[]) =>
+  phrases.reduce<TaskDraft>(
+    (all, { kind, fields }) => ({
+      ...all,
+      ...fields,
+      ...(kind === 'repeat' && all.dueDate && { dueDate: all.dueDate }),
+    }),
+    draft,
+  );
 
 interface TaskFormProps {
   title: string;
@@ -35,14 +46,26 @@ interface TaskFormProps {
 
 export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
   const { t } = useTranslation();
-  const dates = useDates();
-  const [isPickingDay, setPickingDay] = useState(false);
+  const today = useToday();
   const form = useForm({ schema: taskDraft, initialValues, onSubmit: saveAndLeave });
   const leaveSaved = useDraftGuard(form.dirty);
-  const { dueDate } = form.values;
+  const { phrases, dismiss } = useTitlePhrases(form.values.title, initialValues.title);
+  const shown = withPhrases(form.values, phrases);
 
   async function saveAndLeave(draft: TaskDraft): Promise<void> {
-    if (await onSave(draft)) leaveSaved();
+    if (
+      await onSave({
+        ...withPhrases(draft, phrases),
+        title: withoutPhrases(form.values.title, phrases),
+      })
+    )
+      leaveSaved();
+  }
+
+  /** What is picked by hand overrules what the title says. */
+  function pick(kind: Phrase['kind'], fields: Partial<TaskDraft>) {
+    dismiss(kind);
+    form.set(fields);
   }
 
   return (
@@ -52,26 +75,25 @@ export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
       width="form"
       footer={<Button label={t('common.save')} onPress={form.submit} />}
     >
-      <TextField
+      <TitleField
         {...form.text('title')}
-        label={t('tasks.fields.title')}
-        labelInside
-        placeholder={t('tasks.titlePrompt')}
+        phrases={phrases}
+        onDismiss={dismiss}
         autoFocus={initialValues.title === ''}
-        enterKeyHint="done"
-        submitBehavior="submit"
-        blurOnSubmit={false}
         onSubmitEditing={form.submit}
-        style={styles.title}
       />
       <PriorityFields flags={form.values} onChange={form.set} />
       <Section title={t('tasks.details')}>
         <RowCard>
-          <ListRow
-            icon={Calendar}
-            title={t('tasks.fields.dueDate')}
-            value={dueDate ? dates.long(dueDate) : t('common.none')}
-            onPress={() => setPickingDay(true)}
+          <DueDateField value={shown.dueDate} onChange={(dueDate) => pick('date', { dueDate })} />
+          <RepeatField
+            value={shown.repeat}
+            onChange={(repeat) =>
+              pick('repeat', {
+                repeat,
+                dueDate: form.values.dueDate ?? (repeat && firstOccurrence(repeat, today)),
+              })
+            }
           />
         </RowCard>
         <TextField
@@ -80,20 +102,16 @@ export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
           labelInside
           icon={Forward}
         />
-        <TextField {...form.text('notes')} label={t('tasks.fields.notes')} labelInside multiline />
-      </Section>
-      {isPickingDay && (
-        <DaySheet
-          title={t('tasks.fields.dueDate')}
-          value={dueDate}
-          onPick={(day) => form.set({ dueDate: day })}
-          onClose={() => setPickingDay(false)}
+        <TextField
+          {...form.text('notes')}
+          label={t('tasks.fields.notes')}
+          labelInside
+          multiline
+          style={styles.notes}
         />
-      )}
+      </Section>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  title: { minHeight: 54, fontFamily: fonts.medium, fontSize: 17 },
-});
+const styles = StyleSheet.create({ notes: { minHeight: 140 } });

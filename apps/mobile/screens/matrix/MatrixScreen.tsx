@@ -11,6 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { MatrixActions } from '../../components/matrix/MatrixActions';
 import { MatrixGrid } from '../../components/matrix/MatrixGrid';
 import { WaitingOffer } from '../../components/matrix/WaitingOffer';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { useDates } from '../../hooks/useDates';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWelcome } from '../../hooks/useWelcome';
@@ -34,6 +35,7 @@ export default function MatrixScreen() {
       actions={<MatrixActions />}
     >
       <View style={styles.page}>
+        <SyncIndicator />
         <WaitingOffer />
         {isEmpty ? (
           <EmptyState

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
+import { ProSettings } from '../../components/pro/ProSettings';
 import { AccountSettings } from '../../components/settings/AccountSettings';
 import { AppearanceSettings } from '../../components/settings/AppearanceSettings';
 import { LeaveSettings } from '../../components/settings/LeaveSettings';
@@ -11,6 +12,7 @@ export default function SettingsScreen() {
     <Screen title={t('common.tabs.settings')} width="form">
       <LimitSettings />
       <AppearanceSettings />
+      <ProSettings />
       <AccountSettings />
       <LeaveSettings />
     </Screen>

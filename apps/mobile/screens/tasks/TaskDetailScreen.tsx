@@ -1,9 +1,8 @@
-import type { Task } from '@fourmost/core';
+import { SEEN_NOTHING, type Task } from '@fourmost/core';
+import { editingTask } from '@fourmost/core/tasks';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
-import Forward from 'lucide-react-native/icons/forward';
 import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -18,16 +17,20 @@ import { ListRow } from '../../components/common/ListRow';
 import { QuadrantChip } from '../../components/common/QuadrantChip';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
+import { OtherVersions } from '../../components/sync/OtherVersions';
 import { MoveSheet } from '../../components/tasks/MoveSheet';
+import { StepList } from '../../components/tasks/StepList';
+import { TaskDetails } from '../../components/tasks/TaskDetails';
+import { WaitingCard } from '../../components/tasks/WaitingCard';
 import { WithTask } from '../../components/tasks/WithTask';
-import { useDates } from '../../hooks/useDates';
+import { useSave } from '../../hooks/useSave';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import type { ScreenProps } from '../../navigation/params';
 
 function TaskDetail({ task }: { task: Task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDates();
+  const save = useSave();
   const actions = useTaskActions();
   const [isMoving, setMoving] = useState(false);
   const isOpen = task.status === 'OPEN';
@@ -64,20 +67,13 @@ function TaskDetail({ task }: { task: Task }) {
         </ChipRow>
         {!!task.notes && <Text selectable>{task.notes}</Text>}
       </Card>
-      {!!(task.dueDate || task.delegateTo) && (
-        <RowCard>
-          {task.dueDate && (
-            <ListRow
-              icon={Calendar}
-              title={t('tasks.fields.dueDate')}
-              value={dates.long(task.dueDate)}
-            />
-          )}
-          {task.delegateTo && (
-            <ListRow icon={Forward} title={t('tasks.fields.delegateTo')} value={task.delegateTo} />
-          )}
-        </RowCard>
-      )}
+      <OtherVersions
+        itemId={task.id}
+        onUse={(notes) => save(editingTask(task, { notes }), { seen: SEEN_NOTHING })}
+      />
+      {isOpen && task.waitingFor && <WaitingCard task={task} wanted={task.waitingFor} />}
+      <TaskDetails task={task} />
+      <StepList taskId={task.id} />
       <RowCard>
         {isOpen && <ListRow icon={Move} title={t('tasks.move')} onPress={() => setMoving(true)} />}
         {isOpen && (

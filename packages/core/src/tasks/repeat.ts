@@ -25,6 +25,10 @@ function following(rule: RepeatRule, day: Day): Day {
   return addMonths(day, months, rule.monthDay ?? monthDayOf(day));
 }
 
+/** Where a new repeat starts: today, or the nearest of its weekdays. */
+export const firstOccurrence = (rule: RepeatRule, today: Day) =>
+  rule.weekdays.length > 0 ? nextWeekday({ ...rule, interval: 1 }, addDays(today, -1)) : today;
+
 /** The occurrence after one completed `today`. Missed ones are skipped, never piled up. */
 export function nextOccurrence(rule: RepeatRule, due: Day | null, today: Day) {
   if (rule.from === 'completion') {

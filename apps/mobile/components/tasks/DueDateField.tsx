@@ -1,0 +1,33 @@
+import type { Day } from '@fourmost/core';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../hooks/useDates';
+import { DaySheet } from '../common/DaySheet';
+import { ListRow } from '../common/ListRow';
+
+export function DueDateField({
+  value,
+  onChange,
+}: {
+  value: Day | null;
+  onChange(day: Day | null): void;
+}) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const [isPicking, setPicking] = useState(false);
+  const title = t('tasks.fields.dueDate');
+  return (
+    <>
+      <ListRow
+        icon={Calendar}
+        title={title}
+        value={value ? dates.long(value) : t('common.none')}
+        onPress={() => setPicking(true)}
+      />
+      {isPicking && (
+        <DaySheet title={title} value={value} onPick={onChange} onClose={() => setPicking(false)} />
+      )}
+    </>
+  );
+}

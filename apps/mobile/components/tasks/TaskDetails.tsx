@@ -1,0 +1,44 @@
+import type { Task } from '@fourmost/core';
+import { editingTask } from '@fourmost/core/tasks';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Forward from 'lucide-react-native/icons/forward';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../hooks/useDates';
+import { useSave } from '../../hooks/useSave';
+import { RowCard } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { DueDateField } from './DueDateField';
+import { useRepeatText } from './useRepeatText';
+
+/** The fields that a task has. Its date, the one most often changed, can be changed in place. */
+export function TaskDetails({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const save = useSave();
+  const dates = useDates();
+  const { repeatText } = useRepeatText();
+
+  return (
+    <RowCard>
+      {task.status !== 'OPEN' && task.completedAt && (
+        <ListRow
+          icon={CircleCheck}
+          title={t(`tasks.status.${task.status}`)}
+          value={dates.moment(task.completedAt)}
+        />
+      )}
+      <DueDateField
+        value={task.dueDate}
+        onChange={(dueDate) =>
+          save(editingTask(task, { dueDate }), { message: t('tasks.notices.saved') })
+        }
+      />
+      {task.repeat && (
+        <ListRow icon={Repeat} title={t('tasks.fields.repeat')} value={repeatText(task.repeat)} />
+      )}
+      {task.delegateTo && (
+        <ListRow icon={Forward} title={t('tasks.fields.delegateTo')} value={task.delegateTo} />
+      )}
+    </RowCard>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Phrase } from '@fourmost/core/capture';
+import { fonts, space, tint } from '@fourmost/theme';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Folder from 'lucide-react-native/icons/folder';
+import Repeat from 'lucide-react-native/icons/repeat';
+import X from 'lucide-react-native/icons/x';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as NativeText, View } from 'react-native';
+import { useDates } from '../../hooks/useDates';
+import { useRecord } from '../../hooks/useRecords';
+import { themedStyles } from '../../hooks/useTheme';
+import { Chip, ChipRow } from '../common/Chip';
+import { TextField, type TextFieldProps } from '../common/TextField';
+import { useRepeatText } from './useRepeatText';
+
+const ICONS = { date: Calendar, repeat: Repeat, project: Folder };
+
+function PhraseChip({ phrase, onPress }: { phrase: Phrase; onPress(): void }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { repeatText } = useRepeatText();
+  const project = useRecord('project', phrase.kind === 'project' ? phrase.fields.projectId : null);
+  const label =
+    phrase.kind === 'date'
+      ? dates.full(phrase.fields.dueDate)
+      : phrase.kind === 'repeat'
+        ? repeatText(phrase.fields.repeat)
+        : project?.name;
+  return (
+    label && (
+      <Chip
+        icon={ICONS[phrase.kind]}
+        trailingIcon={X}
+        label={label}
+        about={t('tasks.keepAsWords')}
+        onPress={onPress}
+      />
+    )
+  );
+}
+
+interface TitleFieldProps extends Omit<TextFieldProps, 'label'> {
+  value: string;
+  phrases: Phrase[];
+  onDismiss(kind: Phrase['kind']): void;
+}
+
+/** The title, with the phrases that set other fields marked, and a chip to dismiss each. */
+export function TitleField({ phrases, onDismiss, ...field }: TitleFieldProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const inOrder = [...phrases].sort((a, b) => a.start - b.start);
+  const marked = (
+    <>
+      {inOrder.map(({ kind, start, end }, index) => (
+        <Fragment key={kind}>
+          {field.value.slice(inOrder[index - 1]?.end, start)}
+          <NativeText style={styles.mark}>{field.value.slice(start, end)}</NativeText>
+        </Fragment>
+      ))}
+      {field.value.slice(inOrder.at(-1)?.end)}
+    </>
+  );
+
+  return (
+    <View>
+      <TextField
+        {...field}
+        label={t('tasks.fields.title')}
+        labelInside
+        placeholder={t('tasks.titlePrompt')}
+        marked={marked}
+        multiline
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        style={styles.title}
+      />
+      {phrases.length > 0 && (
+        <View style={styles.chips}>
+          <ChipRow>
+            {inOrder.map((phrase) => (
+              <PhraseChip
+                key={phrase.kind}
+                phrase={phrase}
+                onPress={() => onDismiss(phrase.kind)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  title: { minHeight: 56, paddingVertical: space.lg, fontFamily: fonts.medium, fontSize: 17 },
+  mark: { borderRadius: space.xs, backgroundColor: tint(colors.primary, 0.2) },
+  chips: { marginTop: space.xs, marginBottom: -space.sm },
+}));
