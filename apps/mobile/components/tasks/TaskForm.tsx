@@ -17,6 +17,7 @@ import { DueDateField } from './DueDateField';
 import { PriorityFields } from './PriorityFields';
 import { RepeatField } from './RepeatField';
 import { TitleField } from './TitleField';
+import { useTitlePhrases } from './useTitlePhrases';
 
 export const taskDraft = taskFields.omit({
   status: true,
