@@ -3,10 +3,12 @@ import { once } from 'node:events';
 import path from 'node:path';
 import type { Environment } from '../../apps/backend/src/config/settings';
 import { freePort } from '../../dev/backend/ports';
+import { scripts } from '../../package.json';
 import { requester } from './http';
 
 const BACKEND = path.resolve(__dirname, '../../apps/backend');
-const PRODUCTION_SERVER = [path.join(BACKEND, 'dist/server.js')];
+const NODE_FLAGS = scripts.start.split(' ').filter((word) => word.startsWith('--'));
+const PRODUCTION_SERVER = [...NODE_FLAGS, path.join(BACKEND, 'dist/server.js')];
 
 export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
 

@@ -7,6 +7,7 @@ import { handleErrors, notFound } from './middlewares/error.middleware';
 import { logRequests } from './middlewares/log.middleware';
 import { neverCache, securityHeaders } from './middlewares/security.middleware';
 import { apiRoutes } from './routes/api.routes';
+import { appLinkRoutes } from './routes/appLink.routes';
 import { healthRoutes } from './routes/health.routes';
 import { webRoutes } from './routes/web.routes';
 
@@ -26,7 +27,8 @@ export function createApp(context: Context) {
     .disable('etag')
     .use(logRequests(logger), securityHeaders(settings))
     .use('/api', allowApp, neverCache, compression(FAST_COMPRESSION), apiRoutes(context))
-    .use('/health', neverCache, healthRoutes(context));
+    .use('/health', neverCache, healthRoutes(context))
+    .use('/.well-known', appLinkRoutes(settings));
   if (webRoot) app.use(compression(), webRoutes(webRoot));
   return app.use(notFound, handleErrors(logger));
 }

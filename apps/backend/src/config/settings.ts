@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appLinkSettings } from './appLink.settings';
 import { billingSettings, requireWholeStores } from './billing.settings';
 import { mailboxSettings } from './mailbox.config';
 
@@ -32,7 +33,12 @@ const serverSettings = z.object({
 });
 
 const settingsSchema = z
-  .object({ ...serverSettings.shape, ...billingSettings.shape, ...mailboxSettings.shape })
+  .object({
+    ...serverSettings.shape,
+    ...billingSettings.shape,
+    ...mailboxSettings.shape,
+    ...appLinkSettings.shape,
+  })
   .superRefine(requireWholeStores);
 
 export type Settings = z.output<typeof settingsSchema>;
