@@ -1,0 +1,2 @@
+export { writeBackup, type AccountData } from './backup';
+export { writeContactsCsv, writeTasksCsv } from './csv';

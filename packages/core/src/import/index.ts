@@ -1,0 +1,15 @@
+export { planImport, type ImportPlan } from './plan/planImport';
+export {
+  DATE_ORDERS,
+  SKIP_REASONS,
+  type DateOrder,
+  type DateQuestion,
+  type Skip,
+  type SkipReason,
+} from './reading';
+export { FileRefusal, MAX_MEGABYTES, MAX_ROWS } from './refusal';
+export { checkFile, openFile, readSource, type Source } from './source';
+export { filledColumns, laidOut } from './table/columns';
+export { guessRoles, namesRows, withRole, type Layout } from './table/layout';
+export type { Table } from './table/readTable';
+export { ROLES, SHEET_KINDS } from './table/roles';

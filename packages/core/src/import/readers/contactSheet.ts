@@ -1,0 +1,51 @@
+import { saysNothing } from '../cells/words';
+import { contactEntries } from '../drafts/contactEntries';
+import type { Reading, ReadOptions } from '../reading';
+import { columnsBy, leftOver, type Cell } from '../table/columns';
+import type { Layout } from '../table/layout';
+import type { Table } from '../table/readTable';
+import { roleOf, type ContactRole } from '../table/roles';
+
+// Google puts ":::" between the values of one cell.
+const BETWEEN_EMAILS = /:::|[;\n]|,(?=\s*[^\s,]+@)/;
+const BETWEEN_PHONES = /:::|[;\n]/;
+
+/** Beside only one part of a name, "Name" and "Nombre" are the other part. */
+function fullName(name: string, first: string, middle: string, last: string) {
+  if (name && first && last) return name;
+  const unlessInName = (part: string) =>
+    ` ${name.replace(',', '')} `.includes(` ${part} `) ? '' : part;
+  return [unlessInName(first), name, unlessInName(middle), unlessInName(last)]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const valuesIn = (cells: Cell[], separator: RegExp) =>
+  cells
+    .flatMap(({ text }) => text.split(separator).map((value) => value.trim()))
+    .filter((value) => !saysNothing(value));
+
+export function readContactSheet(table: Table, { roles }: Layout, { now }: ReadOptions): Reading {
+  const { cell, cells } = columnsBy<ContactRole>(table, roles);
+  const ranks = new Map(
+    table.header.cells.map((label) => [label, roleOf('contacts', label)?.rank]),
+  );
+  const mobileFirst = (a: Cell, b: Cell) => (ranks.get(a.label) ?? 0) - (ranks.get(b.label) ?? 0);
+
+  const drafts = table.rows.map((row) => {
+    const text = (role: ContactRole) => cell(row, role).text;
+    return {
+      row: row.number,
+      name: fullName(text('name'), text('firstName'), text('middleName'), text('lastName')),
+      company: text('company'),
+      emails: valuesIn(cells(row, 'email'), BETWEEN_EMAILS),
+      phones: valuesIn(cells(row, 'phone').sort(mobileFirst), BETWEEN_PHONES),
+      notes: cells(row, 'notes').map((notes) => notes.text),
+    };
+  });
+  return contactEntries(
+    drafts,
+    leftOver(table, (column) => !roles[column]),
+    now,
+  );
+}

@@ -1,0 +1,89 @@
+import { decode } from 'quoted-printable';
+import VCard from 'vcf';
+import { contactEntries, type ContactDraft } from '../drafts/contactEntries';
+import type { Reading, ReadOptions, Skip } from '../reading';
+
+/** What a user would miss. The rest of a card is bookkeeping. */
+const LEFT_OUT = ['adr', 'bday', 'anniversary', 'nickname', 'photo', 'title', 'role', 'url'];
+/** Version 2.1 continues an encoded line with a final "=", which the parser does not know. */
+const ENCODED_LINES = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(.*=\n(?!END:VCARD))+/gim;
+
+export const splitCards = (text: string) =>
+  text.split(/^\uFEFF?(?=BEGIN:VCARD)/im).filter((card) => /^BEGIN:VCARD/i.test(card));
+
+function parseCard(text: string) {
+  const lines = text.replace(ENCODED_LINES, (encoded) => encoded.replaceAll('=\n', ''));
+  return new VCard().parse(lines.replaceAll('\n', '\r\n'));
+}
+
+/** Throws if the bytes are not in the character set that the property names. */
+function decoded(value: string, charset = 'utf-8') {
+  return value.replace(/[ -~]+/g, (ascii) => {
+    const bytes = Uint8Array.from(decode(ascii), (byte) => byte.charCodeAt(0));
+    return new TextDecoder(charset, { fatal: true }).decode(bytes).replaceAll('\r\n', '\n');
+  });
+}
+
+const unescaped = (text = '') =>
+  text.replace(/\\([n,;:\\])/gi, (_, mark: string) => (/n/i.test(mark) ? '\n' : mark)).trim();
+
+const partsOf = (text = '') => text.split(/(?<!\\);/).map(unescaped);
+
+const preference = (labels: string) =>
+  /fax/i.test(labels) ? -1 : 2 * Number(/pref/i.test(labels)) + Number(/cell/i.test(labels));
+
+function draftOf(card: VCard, row: number, skipped: Skip[]): ContactDraft {
+  const values = (name: string) =>
+    [card.data[name] ?? []]
+      .flat()
+      .filter((property) => !property.isEmpty())
+      .map((property) => {
+        const [, parameters] = property.toJSON();
+        return {
+          value: property.valueOf(),
+          charset: parameters.charset,
+          labels: JSON.stringify(parameters),
+        };
+      })
+      .sort((a, b) => preference(b.labels) - preference(a.labels))
+      .flatMap(({ value, charset, labels }) => {
+        try {
+          return /quoted-printable/i.test(labels) ? decoded(value, charset?.toString()) : value;
+        } catch {
+          skipped.push({ row, reason: 'unreadable', text: name.toUpperCase() });
+          return [];
+        }
+      });
+  const texts = (name: string) => values(name).map(unescaped).filter(Boolean);
+  const [last, first, middle] = partsOf(values('n')[0]);
+
+  return {
+    row,
+    name: texts('fn')[0] ?? [first, middle, last].filter(Boolean).join(' '),
+    company: partsOf(values('org')[0])[0] ?? '',
+    emails: texts('email'),
+    phones: texts('tel').map((phone) => phone.replace(/^tel:/i, '')),
+    notes: texts('note'),
+  };
+}
+
+export function readVCards(cards: readonly string[], { now }: ReadOptions): Reading {
+  const skipped: Skip[] = [];
+  const leftOut = new Set<string>();
+  const drafts = cards.flatMap((text, index) => {
+    try {
+      const card = parseCard(text);
+      for (const name of LEFT_OUT) if (card.data[name]) leftOut.add(name.toUpperCase());
+      return draftOf(card, index + 1, skipped);
+    } catch {
+      skipped.push({
+        row: index + 1,
+        reason: 'unreadable',
+        text: /^FN:(.*)/im.exec(text)?.[1] ?? 'VCARD',
+      });
+      return [];
+    }
+  });
+  for (const text of leftOut) skipped.push({ row: null, reason: 'field', text });
+  return contactEntries(drafts, skipped, now);
+}

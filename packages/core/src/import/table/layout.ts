@@ -1,0 +1,62 @@
+import { hintOf, roleOf, type Role, type SheetKind } from './roles';
+
+/** How a spreadsheet is read. It starts as a guess, which the user can correct. */
+export interface Layout {
+  kind: SheetKind;
+  /** By column. Null leaves the column out. */
+  roles: (Role | null)[];
+  hasHeader: boolean;
+}
+
+const MANY_COLUMNS: readonly Role[] = ['notes', 'email', 'phone'];
+const NAMING: readonly Role[] = ['title', 'name', 'firstName', 'lastName', 'company', 'email'];
+/** How strongly a column speaks for its kind of sheet. Any other counts as one. */
+const WEIGHTS: Partial<Record<Role, number>> = { dueDate: 4, email: 4, phone: 4, company: 2 };
+
+export const namesRows = (role: Role | null | undefined) => !!role && NAMING.includes(role);
+
+export function guessRoles(kind: SheetKind, header: readonly string[]) {
+  const found = header.map((cell) => roleOf(kind, cell));
+  const surest = new Map<Role, { rank: number; column: number }>();
+  found.forEach((one, column) => {
+    if (one && one.rank < (surest.get(one.meaning)?.rank ?? Infinity)) {
+      surest.set(one.meaning, { rank: one.rank, column });
+    }
+  });
+  const roles = found.map((one, column) =>
+    one && (MANY_COLUMNS.includes(one.meaning) || surest.get(one.meaning)?.column === column)
+      ? one.meaning
+      : null,
+  );
+  const description = header.findIndex((cell) => hintOf(cell)?.meaning === 'description');
+  if (kind === 'tasks' && !surest.has('title') && description >= 0) roles[description] = 'title';
+  return roles;
+}
+
+/** `layout` with one column corrected. A role that only one column can have moves to it. */
+export function withRole(layout: Layout, column: number, role: Role | null): Layout {
+  const moves = role && !MANY_COLUMNS.includes(role);
+  const roles = layout.roles.map((held) => (moves && held === role ? null : held));
+  roles[column] = role;
+  return { ...layout, roles };
+}
+
+const weightOf = (roles: Layout['roles']) =>
+  roles.some(namesRows)
+    ? [...new Set(roles)].reduce((sum, role) => sum + (role ? (WEIGHTS[role] ?? 1) : 0), 0)
+    : 0;
+
+/** `isSure` is false for what may be any table: a price list has names, a bank statement dates. */
+export function guessLayout(header: readonly string[]) {
+  const hints = header.map((cell) => hintOf(cell)?.meaning);
+  const guesses = { tasks: guessRoles('tasks', header), contacts: guessRoles('contacts', header) };
+  const saysTask = hints.includes('task');
+  const kind =
+    !saysTask && weightOf(guesses.contacts) > weightOf(guesses.tasks) ? 'contacts' : 'tasks';
+  const roles = guesses[kind];
+  const telling = roles.filter((role, column) => role && hints[column] !== 'anyDate');
+  const knowsAll = header.every((cell, column) => !cell || roles[column]);
+  const layout: Layout = { kind, roles, hasHeader: true };
+  const isTelling = saysTask || knowsAll || telling.length > 1 || roles.includes('email');
+  return { layout, isSure: roles.some(namesRows) && isTelling };
+}
