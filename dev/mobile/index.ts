@@ -6,9 +6,14 @@ import { createSandboxBilling } from '../billing/sandboxBilling';
 import { SandboxSheet } from '../billing/SandboxSheet';
 import { TEST_LOGINS } from '../logins';
 import { connectSampleMailbox } from './connectSampleMailbox';
+import { FakePush } from './FakePush';
 import { SERVER_URL } from './serverUrl';
 
 const real = createServices(SERVER_URL);
+
+const fakePush = new FakePush();
+// For the browser's console and the tests: `fakePush.tapNext()`.
+Object.assign(globalThis, { fakePush });
 
 /** The Pro test login arrives with what only a device can hold. */
 async function login(request: LoginRequest) {
@@ -25,6 +30,7 @@ startApp(
     ...real,
     auth: { ...real.auth, login },
     billing: createSandboxBilling(real),
+    push: real.push ?? fakePush,
     offeredLogins: Object.values(TEST_LOGINS),
   },
   createElement(SandboxSheet),

@@ -6,9 +6,11 @@ import { App } from '../../apps/mobile/App';
 import { Unreachable, type Api } from '../../apps/mobile/services/api/api';
 import { savedSignIn } from '../../apps/mobile/services/auth/savedSignIn';
 import { createServices, type Services } from '../../apps/mobile/services/createServices';
+import { FakePush } from '../../dev/mobile/FakePush';
 import { FakeApi } from '../fakes/api';
 import { MemoryStorage } from '../fakes/device/MemoryStorage';
 import { storedPreferences } from '../support/storedPreferences';
+import { setLaunchLink } from './links';
 
 const SERVER_URL = 'https://fourmost.test';
 export const LOGIN = { email: 'aino@example.com', password: 'correct horse battery' };
@@ -61,6 +63,8 @@ export async function createPhone({
         return () => {};
       },
     },
+    push: new FakePush(),
+    widgets: null,
     secrets: new MemoryStorage(),
     storage: new MemoryStorage(new Map([storedPreferences({ locale, ...preferences })])),
     newId: randomUUID,
@@ -79,6 +83,7 @@ export async function createPhone({
     /** Starts the app, from `link` if one is given. */
     async launch(link: string | null = null) {
       jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
+      setLaunchLink(link);
       render(<App services={services} />);
       await screen.findAllByRole('heading');
     },

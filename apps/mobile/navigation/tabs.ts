@@ -1,5 +1,7 @@
+import Folder from 'lucide-react-native/icons/folder';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import { onDemand } from '../components/common/onDemand';
 import MatrixScreen from '../screens/matrix/MatrixScreen';
 import type { TabName } from './params';
@@ -8,6 +10,18 @@ import type { Tab } from './route';
 export const TABS: Partial<Record<TabName, Tab>> = {
   // The first screen ships with the app's start, to save it a round trip.
   Matrix: { path: '', screen: MatrixScreen, icon: LayoutGrid, label: 'common.tabs.matrix' },
+  Projects: {
+    path: 'projects',
+    screen: onDemand(() => import('../screens/projects/ProjectsScreen')),
+    icon: Folder,
+    label: 'common.tabs.projects',
+  },
+  Crm: {
+    path: 'contacts',
+    screen: onDemand(() => import('../screens/crm/ContactsScreen')),
+    icon: Users,
+    label: 'common.tabs.crm',
+  },
   Settings: {
     path: 'settings',
     screen: onDemand(() => import('../screens/settings/SettingsScreen')),

@@ -6,28 +6,39 @@ import { createApi, type Api } from './api/api';
 import { createAuth, type Auth, type Login } from './auth/auth';
 import type { Billing } from './billing/billing';
 import { createBilling } from './billing/createBilling';
+import type { Files } from './files/contract';
+import { files } from './files/files';
 import { haptics, type Haptics } from './haptics/haptics';
 import { createInbox, type Inbox } from './inbox/inbox';
 import { createLiveUpdates, type LiveUpdates } from './liveUpdates/liveUpdates';
 import { network, type Network } from './network/network';
+import type { Push } from './push/contract';
+import { push } from './push/push';
 import { createSecretStore } from './secrets/secretStore';
 import { deviceStore } from './storage/deviceStore';
 import { createTabLock, type TabLock } from './tabLock/tabLock';
+import type { Widgets } from './widgets/contract';
+import { createWidgets } from './widgets/widgets';
 
 /** Everything outside the app. An entry builds these and hands them in. */
 export interface Services {
   api: Api;
   auth: Auth;
   billing: Billing;
+  files: Files;
   haptics: Haptics;
   inbox: Inbox;
   liveUpdates: LiveUpdates;
   network: Network;
+  /** Null in a browser. */
+  push: Push | null;
   /** Tokens and keys. A user's are cleared at sign-out and when the server answers 401. */
   secrets: KeyValueStore;
   /** Everything else that the device keeps. A user's is cleared at sign-out. */
   storage: KeyValueStore;
   tabLock: TabLock;
+  /** Null in a browser. */
+  widgets: Widgets | null;
   newId(): string;
   /** Accounts that Sign-in offers in one tap. */
   offeredLogins: readonly Login[];
@@ -38,13 +49,16 @@ export function createServices(serverUrl: string, api = createApi(serverUrl)): S
     api,
     auth: createAuth(api),
     billing: createBilling(api, storeBilling, openURL),
+    files,
     haptics,
     inbox: createInbox(api),
     liveUpdates: createLiveUpdates(serverUrl),
     network,
+    push,
     secrets: createSecretStore(deviceStore),
     storage: deviceStore,
     tabLock: createTabLock(),
+    widgets: createWidgets(deviceStore),
     newId: randomUUID,
     offeredLogins: [],
   };

@@ -1,6 +1,6 @@
 import { space } from '@fourmost/theme';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSlice } from './Card';
 import { Section } from './Section';
@@ -13,6 +13,8 @@ interface LongListProps<T> extends Pick<
   renderRow(item: T): ReactElement;
   /** Neighbours with the same heading share a card under it. */
   headingOf?(item: T): string;
+  /** What the items were found by. A new one goes back to the top. */
+  query?: unknown;
 }
 
 /** Rows in cards, of which only those in sight are drawn. For a `Screen` with `scrolls={false}`. */
@@ -20,8 +22,12 @@ export function LongList<T extends { id: string }>({
   items,
   renderRow,
   headingOf,
+  query,
   ...list
 }: LongListProps<T>) {
+  const scroller = useRef<FlashListRef<T>>(null);
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
   function renderItem({ item, index }: { item: T; index: number }) {
     const heading = headingOf?.(item);
     const joins = (neighbour: T | undefined) => !!neighbour && headingOf?.(neighbour) === heading;
@@ -39,6 +45,7 @@ export function LongList<T extends { id: string }>({
   return (
     <FlashList
       {...list}
+      ref={scroller}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.id}

@@ -6,6 +6,7 @@ import BookCheck from 'lucide-react-native/icons/book-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
@@ -37,6 +38,11 @@ export function MatrixActions() {
 
   return (
     <>
+      <IconButton
+        icon={Search}
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
       <IconButton
         icon={CalendarClock}
         count={dueCount}

@@ -7,6 +7,7 @@ import { useColors } from '../../hooks/useTheme';
 import { failureText } from '../../locales/errorText';
 import { deleteAccount, signOut } from '../../store/account';
 import { RowCard } from '../common/Card';
+import { DeleteRow } from '../common/DeleteRow';
 import { ListRow } from '../common/ListRow';
 
 export function LeaveSettings() {
@@ -49,13 +50,7 @@ export function LeaveSettings() {
         trailing={null}
         onPress={askToSignOut}
       />
-      <ListRow
-        icon={Trash}
-        color="danger"
-        title={t('settings.delete.title')}
-        trailing={null}
-        onPress={askToDelete}
-      />
+      <DeleteRow title={t('settings.delete.title')} onPress={askToDelete} />
     </RowCard>
   );
 }

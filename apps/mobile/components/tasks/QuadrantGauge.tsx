@@ -15,11 +15,20 @@ interface QuadrantGaugeProps {
   caption?: string;
   /** As the head of a quadrant's card: square and tight. */
   isHead?: boolean;
+  /** Tasks that are about to be added. */
+  incoming?: number;
 }
 
 /** How full a quadrant is, in its own colour. */
-export function QuadrantGauge({ quadrant, title, caption, isHead }: QuadrantGaugeProps) {
-  const { count, limit } = useSlots(quadrant);
+export function QuadrantGauge({
+  quadrant,
+  title,
+  caption,
+  isHead,
+  incoming = 0,
+}: QuadrantGaugeProps) {
+  const { count: taken, limit } = useSlots(quadrant);
+  const count = taken + incoming;
   const backgroundColor = tint(useColors()[quadrant]);
   return (
     <View style={[styles.gauge, isHead && styles.head, { backgroundColor }]}>

@@ -1,10 +1,14 @@
 import type { Task } from '@fourmost/core';
 import { editingTask } from '@fourmost/core/tasks';
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Folder from 'lucide-react-native/icons/folder';
 import Forward from 'lucide-react-native/icons/forward';
 import Repeat from 'lucide-react-native/icons/repeat';
+import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
+import { useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -14,6 +18,9 @@ import { useRepeatText } from './useRepeatText';
 /** The fields that a task has. Its date, the one most often changed, can be changed in place. */
 export function TaskDetails({ task }: { task: Task }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const project = useRecord('project', task.projectId);
+  const contact = useRecord('contact', task.contactId);
   const save = useSave();
   const dates = useDates();
   const { repeatText } = useRepeatText();
@@ -35,6 +42,22 @@ export function TaskDetails({ task }: { task: Task }) {
       />
       {task.repeat && (
         <ListRow icon={Repeat} title={t('tasks.fields.repeat')} value={repeatText(task.repeat)} />
+      )}
+      {project && (
+        <ListRow
+          icon={Folder}
+          title={t('tasks.fields.project')}
+          value={project.name}
+          onPress={() => navigation.navigate('Project', { id: project.id })}
+        />
+      )}
+      {contact && (
+        <ListRow
+          icon={User}
+          title={t('tasks.fields.contact')}
+          value={contact.name}
+          onPress={() => navigation.navigate('Contact', { id: contact.id })}
+        />
       )}
       {task.delegateTo && (
         <ListRow icon={Forward} title={t('tasks.fields.delegateTo')} value={task.delegateTo} />

@@ -13,6 +13,8 @@ import { RowCard } from '../common/Card';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
+import { ContactField } from '../crm/ContactField';
+import { ProjectField } from '../projects/ProjectField';
 import { DueDateField } from './DueDateField';
 import { PriorityFields } from './PriorityFields';
 import { RepeatField } from './RepeatField';
@@ -96,6 +98,11 @@ export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
               })
             }
           />
+          <ProjectField
+            value={shown.projectId}
+            onChange={(projectId) => pick('project', { projectId })}
+          />
+          <ContactField value={shown.contactId} onChange={(contactId) => form.set({ contactId })} />
         </RowCard>
         <TextField
           {...form.text('delegateTo')}

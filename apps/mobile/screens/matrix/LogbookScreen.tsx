@@ -53,6 +53,7 @@ export default function LogbookScreen() {
       {hasHistory && tasks.length > 0 && (
         <LongList
           items={tasks}
+          query={filter}
           headingOf={(task) => dates.long(dayOf(task.completedAt ?? task.updatedAt))}
           renderRow={(task) => <TaskRow task={task} showsQuadrant />}
         />

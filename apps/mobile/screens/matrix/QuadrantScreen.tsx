@@ -98,6 +98,7 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
       {tasks.length > 0 ? (
         <LongList
           items={shown}
+          query={chosen?.id}
           renderRow={(task) =>
             selectedIds ? (
               <SelectableTaskRow

@@ -1,8 +1,8 @@
 import { changedFields, creating, updating, type Task } from '@fourmost/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WithRecord } from '../../components/common/WithRecord';
 import { taskDraft, TaskForm, type TaskDraft } from '../../components/tasks/TaskForm';
-import { WithTask } from '../../components/tasks/WithTask';
 import { useRecord, useSeenAtOpen } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
@@ -36,8 +36,8 @@ function EditTask({ task }: { task: Task }) {
 
 export default function EditTaskScreen({ route }: ScreenProps<'EditTask'>) {
   return (
-    <WithTask id={route.params.id} outlivesTask>
+    <WithRecord entity="task" id={route.params.id} outlivesRecord>
       {(task) => <EditTask task={task} />}
-    </WithTask>
+    </WithRecord>
   );
 }

@@ -6,23 +6,25 @@ import Check from 'lucide-react-native/icons/check';
 import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card, RowCard } from '../../components/common/Card';
 import { Chip, ChipRow } from '../../components/common/Chip';
+import { DeleteRow } from '../../components/common/DeleteRow';
 import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { QuadrantChip } from '../../components/common/QuadrantChip';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
+import { WithRecord } from '../../components/common/WithRecord';
+import { ActivitySource } from '../../components/crm/ActivitySource';
+import { Markdown } from '../../components/markdown/Markdown';
 import { OtherVersions } from '../../components/sync/OtherVersions';
 import { MoveSheet } from '../../components/tasks/MoveSheet';
 import { StepList } from '../../components/tasks/StepList';
 import { TaskDetails } from '../../components/tasks/TaskDetails';
 import { WaitingCard } from '../../components/tasks/WaitingCard';
-import { WithTask } from '../../components/tasks/WithTask';
 import { useSave } from '../../hooks/useSave';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import type { ScreenProps } from '../../navigation/params';
@@ -65,7 +67,7 @@ function TaskDetail({ task }: { task: Task }) {
             <Chip color="muted" label={t(`tasks.status.${task.status}`)} />
           )}
         </ChipRow>
-        {!!task.notes && <Text selectable>{task.notes}</Text>}
+        {!!task.notes && <Markdown>{task.notes}</Markdown>}
       </Card>
       <OtherVersions
         itemId={task.id}
@@ -73,6 +75,7 @@ function TaskDetail({ task }: { task: Task }) {
       />
       {isOpen && task.waitingFor && <WaitingCard task={task} wanted={task.waitingFor} />}
       <TaskDetails task={task} />
+      <ActivitySource task={task} />
       <StepList taskId={task.id} />
       <RowCard>
         {isOpen && <ListRow icon={Move} title={t('tasks.move')} onPress={() => setMoving(true)} />}
@@ -84,13 +87,7 @@ function TaskDetail({ task }: { task: Task }) {
             onPress={() => finish('archive')}
           />
         )}
-        <ListRow
-          icon={Trash}
-          color="danger"
-          title={t('common.delete')}
-          trailing={null}
-          onPress={() => actions.remove(task)}
-        />
+        <DeleteRow title={t('common.delete')} onPress={() => actions.remove(task)} />
       </RowCard>
       {isMoving && (
         <MoveSheet
@@ -104,5 +101,9 @@ function TaskDetail({ task }: { task: Task }) {
 }
 
 export default function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
-  return <WithTask id={route.params.id}>{(task) => <TaskDetail task={task} />}</WithTask>;
+  return (
+    <WithRecord entity="task" id={route.params.id}>
+      {(task) => <TaskDetail task={task} />}
+    </WithRecord>
+  );
 }
