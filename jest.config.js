@@ -14,6 +14,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/apps/mobile', '<rootDir>/test/phone'],
   testMatch: ['**/*.test.ts?(x)'],
+  testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.`],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Intent } from '@fourmost/core';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { sandboxVerifiers } from '../../dev/billing/sandboxVerifiers';
 import {
   startTestServer,
@@ -25,7 +25,7 @@ interface Fixtures {
   /** Opens `page` signed in to a new account. */
   openApp(options?: OpenOptions): Promise<TestAccount>;
   /** Another browser, signed in to the same account. */
-  openDevice(account: TestAccount, path?: string): Promise<Page>;
+  openDevice(account: TestAccount, path?: string, options?: BrowserContextOptions): Promise<Page>;
 }
 
 async function open(
@@ -70,8 +70,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   async openDevice({ browser, server }, use) {
     const pages: Page[] = [];
-    await use(async (account, path) => {
-      const page = await (await browser.newContext()).newPage();
+    await use(async (account, path, options) => {
+      const page = await (await browser.newContext(options)).newPage();
       pages.push(page);
       await open(page, server.url, account, { path });
       return page;

@@ -18,6 +18,8 @@ interface Stage {
 export interface Scene extends OpenOptions {
   name: string;
   signedOut?: boolean;
+  /** Leaves the mouse where `reach` left it. */
+  holdsPointer?: boolean;
   /** Goes on from `path`, and returns once the state is on the screen. */
   reach?(stage: Stage): Promise<unknown>;
 }
@@ -43,7 +45,7 @@ function translator(lng: Locale) {
 }
 
 export async function play(
-  { name, signedOut, reach, ...options }: Scene,
+  { name, signedOut, holdsPointer, reach, ...options }: Scene,
   locale: Locale,
   {
     page,
@@ -59,5 +61,5 @@ export async function play(
   await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
   await reach?.({ page, server, account, t });
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
-  await page.mouse.move(0, 0);
+  if (!holdsPointer) await page.mouse.move(0, 0);
 }

@@ -1,18 +1,33 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { useLayout } from '../hooks/useLayout';
+import { useShortcuts } from '../hooks/useShortcuts';
 import { Panes, type StackLayoutProps } from './Panes';
 import type { StackParams } from './params';
 import { isOpenTo, ROUTES } from './routes';
+import { SHORTCUTS } from './shortcuts';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 function StackLayout(props: StackLayoutProps) {
   const { isWide } = useLayout();
+  const { state, navigation } = props;
+  const offered = SHORTCUTS.filter(({ screen }) => state.routeNames.includes(screen));
+  useShortcuts({
+    ...Object.fromEntries(
+      offered.map(({ key, screen }) => [
+        key,
+        () => navigation.dispatch(CommonActions.navigate(screen)),
+      ]),
+    ),
+    Escape: () => state.index > 0 && navigation.goBack(),
+  });
+
   const [showsPanes, setShowsPanes] = useState(isWide);
   // Changing over mounts every screen anew, so it waits until no form can be open.
-  if (showsPanes !== isWide && props.state.routes.length === 1) setShowsPanes(isWide);
+  if (showsPanes !== isWide && state.routes.length === 1) setShowsPanes(isWide);
   return showsPanes ? <Panes {...props} /> : props.children;
 }
 
