@@ -5,7 +5,7 @@ import { startTestServer } from '../support';
 import { syncBody } from '../support/edits';
 import { requester } from '../support/http';
 
-export interface Backend {
+interface Backend {
   request: ReturnType<typeof requester>;
   lastCode(email: string): string;
   signUp(): Promise<{ token: string; user: User }>;

@@ -11,6 +11,9 @@ async function main() {
   dotenv.config({ quiet: true });
   const settings = readSettings(process.env);
   logger.level = settings.LOG_LEVEL;
+  if (settings.PUBLIC_URL.startsWith('https:') && settings.TRUSTED_PROXIES === 0) {
+    logger.warn('Set TRUSTED_PROXIES: behind a proxy, all users now share one sign-in limit.');
+  }
   const webRoot = path.resolve(__dirname, '../../mobile/dist');
   const server = await startServer({
     settings,

@@ -156,3 +156,14 @@ test.each([
   });
   expect([response.status, (await response.json()).error.code]).toEqual([400, 'INVALID']);
 });
+
+test('a list too large to hold is refused, and a shorter one is served', async () => {
+  await server.db.raw(
+    `insert into notes (user_id, id, version, bytes, stamps, created_at, updated_at, body)
+     select ?, gen_random_uuid(), 1, 0, '{}', now(), now(), repeat(chr(1), 100000)
+     from generate_series(1, 170)`,
+    [account.user.id],
+  );
+  expect((await server.request('GET', '/notes', account)).body.error.code).toBe('TOO_LARGE');
+  expect((await server.request('GET', '/notes?limit=2', account)).body.data).toHaveLength(2);
+});

@@ -42,3 +42,10 @@ export const jsonArray = (...selects: string[]) =>
   selects.length === 0
     ? `'[]'::json`
     : `(select coalesce(json_agg(item), '[]') from ((${selects.join(') union all (')})) item)`;
+
+const MAX_JSON_BYTES = 100_000_000;
+
+/** `json` as text, or null if it is so long that holding it could bring the process down. */
+export const boundedText = (json: string) => `(
+  select text from (select ${json}::text as text offset 0) built
+  where octet_length(text) <= ${MAX_JSON_BYTES})`;

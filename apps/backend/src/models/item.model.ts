@@ -1,6 +1,6 @@
-import type { ItemEntity } from '@fourmost/core';
+import { Refusal, type ItemEntity } from '@fourmost/core';
 import { queryPrepared, type Database } from '../config/database';
-import { TABLES, jsonArray } from './columns';
+import { TABLES, boundedText, jsonArray } from './columns';
 
 const selectLive = (entity: ItemEntity) => `
   select ${TABLES[entity].selection} from ${TABLES[entity].name}
@@ -14,10 +14,11 @@ export async function listItems(
   { limit, after }: { limit: number; after?: string },
 ) {
   const page = `${selectLive(entity)} ${after ? 'and id > :after' : ''} order by id limit :limit`;
-  const sql = `select ${jsonArray(page)}::text as json`;
+  const sql = `select ${boundedText(jsonArray(page))} as json`;
   const bindings = { userId, limit, after: after ?? null };
-  const [found] = await queryPrepared<{ json: string }>(db, sql, bindings);
-  return found?.json ?? '[]';
+  const [found] = await queryPrepared<{ json: string | null }>(db, sql, bindings);
+  if (!found?.json) throw new Refusal('TOO_LARGE');
+  return found.json;
 }
 
 /** One record as JSON text. */

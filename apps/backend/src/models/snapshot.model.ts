@@ -6,7 +6,7 @@ import {
   type Row,
 } from '@fourmost/core';
 import { queryPrepared, type Database } from '../config/database';
-import { IN_LIMITED_QUADRANTS, TABLES, columnOf, jsonArray } from './columns';
+import { IN_LIMITED_QUADRANTS, TABLES, boundedText, columnOf, jsonArray } from './columns';
 import { ACCOUNT, type Account } from './user.model';
 
 /** The rows of `entity` whose `field` holds one of `ids`. */
@@ -46,18 +46,20 @@ export async function readSnapshot(
   userId: string,
   lookups: readonly Lookup[],
   editIds: string[],
-) {
+): Promise<Snapshot> {
   const rows = lookups.map(({ entity, field }, index) => {
     const { name, change } = TABLES[entity];
     return selectEach(`ids${index}`, `${change}, stamps`, name, columnOf(field));
   });
   const sql = `
     select ${ACCOUNT}, stamps as "userStamps", ${OPEN_COUNTS} as "openCounts",
-      json_strip_nulls(${RECEIPTS}) as receipts, ${jsonArray(...rows)} as rows
+      json_strip_nulls(${RECEIPTS}) as receipts, ${boundedText(jsonArray(...rows))} as rows
     from users where id = :userId`;
   const ids = Object.fromEntries(lookups.map((lookup, index) => [`ids${index}`, [...lookup.ids]]));
 
-  const [snapshot] = await queryPrepared<Snapshot>(db, sql, { ...ids, userId, editIds });
-  if (!snapshot) throw new Refusal('UNAUTHENTICATED');
-  return snapshot;
+  type Found = Omit<Snapshot, 'rows'> & { rows: string | null };
+  const [found] = await queryPrepared<Found>(db, sql, { ...ids, userId, editIds });
+  if (!found) throw new Refusal('UNAUTHENTICATED');
+  if (!found.rows) throw new Refusal('TOO_LARGE');
+  return { ...found, rows: JSON.parse(found.rows) };
 }

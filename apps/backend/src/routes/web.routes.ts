@@ -19,6 +19,7 @@ export const webRoutes = (root: string) =>
     )
     .get('/*screen', (request, response, next) => {
       // A missing script must fail as missing, not be cached as a page.
-      if (path.extname(request.path)) return next();
+      const wantsPage = request.get('accept')?.includes('text/html');
+      if (path.extname(request.path) && !wantsPage) return next();
       response.sendFile('index.html', { root, headers: { 'Cache-Control': 'no-cache' } });
     });

@@ -5,7 +5,7 @@ import { digest } from '../utils/digest';
 
 const TABLE = 'rate_limits';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   points: number;
   seconds: number;
