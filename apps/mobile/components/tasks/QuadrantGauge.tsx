@@ -17,6 +17,8 @@ interface QuadrantGaugeProps {
   isHead?: boolean;
   /** Tasks that are about to be added. */
   incoming?: number;
+  /** A limit that is about to replace the account's. */
+  limit?: number;
 }
 
 /** How full a quadrant is, in its own colour. */
@@ -26,9 +28,11 @@ export function QuadrantGauge({
   caption,
   isHead,
   incoming = 0,
+  ...coming
 }: QuadrantGaugeProps) {
-  const { count: taken, limit } = useSlots(quadrant);
-  const count = taken + incoming;
+  const slots = useSlots(quadrant);
+  const count = slots.count + incoming;
+  const limit = coming.limit ?? slots.limit;
   const backgroundColor = tint(useColors()[quadrant]);
   return (
     <View style={[styles.gauge, isHead && styles.head, { backgroundColor }]}>
