@@ -1,5 +1,16 @@
+import { onDemand } from '../../components/common/onDemand';
 import type { Routes } from '../route';
 
-export interface ReviewParams {}
+export interface ReviewParams {
+  Review: undefined;
+}
 
-export const reviewRoutes: Routes<ReviewParams> = {};
+export const reviewRoutes: Routes<ReviewParams> = {
+  Review: {
+    path: 'review',
+    screen: onDemand(async () => ({
+      default: (await import('../../screens/assistant')).ReviewScreen,
+    })),
+    isPanel: true,
+  },
+};

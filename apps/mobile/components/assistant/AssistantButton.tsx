@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectFailedCount } from '../../store/selectors/suggestions';
+import { selectCanReachAi } from '../../store/slices/assistantSlice';
+import { IconButton } from '../common/IconButton';
+
+/** Its count tells of approvals that failed, which the server may say long after the tap. */
+export function AssistantButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useAppSelector(selectFailedCount);
+  if (!useAppSelector(selectCanReachAi)) return null;
+  return (
+    <IconButton
+      icon={Sparkles}
+      label={count > 0 ? t('assistant.withFailures', { count }) : t('assistant.title')}
+      count={count}
+      onPress={() => navigation.navigate('Assistant')}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { BRAND, radius, space } from '@fourmost/theme';
+import { LinearGradient } from 'expo-linear-gradient';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Text } from '../common/Text';
+
+export function AssistantSays({ text, isBusy }: { text: string; isBusy?: boolean }) {
+  return (
+    <View style={styles.row}>
+      <LinearGradient
+        aria-hidden
+        colors={BRAND.gradient}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={styles.avatar}
+      >
+        {isBusy ? (
+          <ActivityIndicator size={16} color={BRAND.onGradient} />
+        ) : (
+          <Sparkles size={16} color={BRAND.onGradient} />
+        )}
+      </LinearGradient>
+      <Text selectable fills color={isBusy ? 'muted' : 'text'} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  avatar: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  text: { paddingTop: space.xs + 1 },
+});

@@ -1,0 +1,76 @@
+import { MESSAGE_MAX } from '@fourmost/core/assistant';
+import { radius, size, space } from '@fourmost/theme';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { themedStyles } from '../../hooks/useTheme';
+import { problemText } from '../../locales/errorText';
+import { draftTyped, selectAssistant } from '../../store/slices/assistantSlice';
+import { Icon } from '../common/Icon';
+import { TextField } from '../common/TextField';
+import { Touchable } from '../common/Touchable';
+import { messageInputProps } from './messageInputProps';
+
+interface ComposerProps {
+  isBusy: boolean;
+  disabled: boolean;
+  onSend(question: string): void;
+  onCancel(): void;
+}
+
+export function Composer({ isBusy, disabled, onSend, onCancel }: ComposerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => selectAssistant(state).draft);
+  const question = draft.trim();
+  const isTooLong = question.length > MESSAGE_MAX;
+  const canSend = !disabled && !isBusy && !isTooLong && question !== '';
+  const send = () => canSend && onSend(question);
+  const input = messageInputProps(send);
+
+  return (
+    <View style={styles.composer}>
+      <View style={styles.field}>
+        <TextField
+          {...input}
+          label={t('assistant.chat.prompt')}
+          labelInside
+          multiline
+          value={isBusy ? '' : draft}
+          readOnly={disabled || isBusy}
+          aria-disabled={disabled}
+          error={isTooLong ? problemText(t, { kind: 'tooLong', max: MESSAGE_MAX }) : undefined}
+          enterKeyHint="send"
+          onChangeText={(text) => dispatch(draftTyped(text))}
+          style={[styles.input, input.style]}
+        />
+      </View>
+      <Touchable
+        label={t(isBusy ? 'common.cancel' : 'assistant.chat.send')}
+        disabled={!canSend && !isBusy}
+        onPress={isBusy ? onCancel : send}
+        style={[styles.button, !canSend && !isBusy && styles.idle]}
+      >
+        <Icon icon={isBusy ? Square : ArrowUp} color="onPrimary" />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  composer: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  field: { flex: 1 },
+  input: { minHeight: size.touch, maxHeight: 140, paddingVertical: space.sm + 2 },
+  button: {
+    width: size.touch + space.xs,
+    height: size.touch + space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+    borderRadius: radius.control,
+  },
+  idle: { opacity: 0.45 },
+}));

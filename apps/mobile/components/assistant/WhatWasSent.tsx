@@ -1,0 +1,69 @@
+import { radius, size, space } from '@fourmost/theme';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDates } from '../../hooks/useDates';
+import { useAppDispatch } from '../../hooks/useStore';
+import { PROVIDERS } from '../../services/ai/providers';
+import { savedLastRequest, type SentRequest } from '../../store/assistant/onDevice';
+import { Card } from '../common/Card';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+function Request({ request: { provider, model, sentAt, text } }: { request: SentRequest }) {
+  const dates = useDates();
+  return (
+    <>
+      <Text variant="row" color="muted">
+        {[PROVIDERS[provider].name, model, dates.moment(sentAt)].join(' · ')}
+      </Text>
+      <Card tabIndex={0}>
+        <Text selectable variant="caption">
+          {text}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+/** The assistant's promise, and a link to the whole text of the last request. */
+export function WhatWasSent() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [opened, setOpened] = useState<{ request: SentRequest | null } | null>(null);
+  const open = async () => setOpened({ request: await dispatch(savedLastRequest()).read() });
+
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="muted" centered>
+        {t('assistant.promise')}
+      </Text>
+      <Touchable label={t('assistant.sent.title')} onPress={open} style={styles.link}>
+        <Text variant="caption" color="muted" style={styles.underlined}>
+          {t('assistant.sent.title')}
+        </Text>
+      </Touchable>
+      {opened && (
+        <Sheet title={t('assistant.sent.title')} onClose={() => setOpened(null)}>
+          {opened.request ? (
+            <Request request={opened.request} />
+          ) : (
+            <Text color="muted">{t('assistant.sent.nothing')}</Text>
+          )}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  link: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
+  underlined: { textDecorationLine: 'underline' },
+});

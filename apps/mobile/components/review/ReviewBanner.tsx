@@ -1,0 +1,24 @@
+import { BATCH_SIZE, countOlder } from '@fourmost/core/review';
+import { useNavigation } from '@react-navigation/native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RootState } from '../../store/rootReducer';
+import { Banner } from '../common/Banner';
+
+const selectOffered = ({ records }: RootState) =>
+  Math.min(BATCH_SIZE, countOlder(records.open, Date.now()));
+
+export function ReviewBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useAppSelector(selectOffered);
+  if (count === 0) return null;
+  return (
+    <Banner
+      icon={RotateCcw}
+      message={t('review.banner', { count })}
+      onPress={() => navigation.navigate('Review')}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectCanReachAi } from '../../store/slices/assistantSlice';
+import { AiFailure } from '../assistant/AiFailure';
+import { OutOfReach } from '../assistant/OutOfReach';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Screen } from '../common/Screen';
+import type { VoiceCapture } from './useVoiceCapture';
+
+/** A recording on its way to be transcribed, or waiting to be sent again. */
+export function Upload({
+  capture: { isBusy, failure, retry, startOver },
+}: {
+  capture: VoiceCapture;
+}) {
+  const { t } = useTranslation();
+  const canReach = useAppSelector(selectCanReachAi);
+  const state = isBusy ? 'sending' : 'kept';
+  return (
+    <Screen
+      title={t('voice.title')}
+      width="form"
+      footer={
+        <Button
+          variant="outline"
+          label={t(isBusy ? 'common.cancel' : 'common.discard')}
+          onPress={startOver}
+        />
+      }
+    >
+      <EmptyState
+        icon={AudioLines}
+        title={t(`voice.${state}.title`)}
+        message={t(`voice.${state}.message`)}
+      />
+      {canReach ? <AiFailure failure={failure} onRetry={retry} /> : <OutOfReach />}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import Mic from 'lucide-react-native/icons/mic';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectCanReachAi } from '../../store/slices/assistantSlice';
+import { IconButton } from '../common/IconButton';
+
+export function VoiceButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!useAppSelector(selectCanReachAi)) return null;
+  return (
+    <IconButton
+      outlined
+      icon={Mic}
+      label={t('voice.title')}
+      onPress={() => navigation.navigate('Voice')}
+    />
+  );
+}
