@@ -6,7 +6,7 @@ import {
   type InitialState,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { addEventListener, clearInitialURL, createURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { shallowEqual } from 'react-redux';
 import type { StackParams } from './params';
 import { isOpenTo, ROUTES } from './routes';
@@ -70,6 +70,8 @@ export function createLinks() {
     optionsFor: (isSignedIn: boolean): LinkingOptions<StackParams> => ({
       prefixes: [createURL(''), VOUCHED_FOR],
       config: configFor(isSignedIn),
+      // React Navigation's own way gives up after 150 ms, which a cold start can exceed.
+      getInitialURL: getLinkingURL,
       getStateFromPath: (path) => stateFor(path, isSignedIn),
       subscribe() {
         const subscription = addEventListener('url', ({ url }) => {
