@@ -6,6 +6,7 @@ import { createSandboxBilling } from '../billing/sandboxBilling';
 import { SandboxSheet } from '../billing/SandboxSheet';
 import { TEST_LOGINS } from '../logins';
 import { connectSampleMailbox } from './connectSampleMailbox';
+import { saveDemoKey, withDemoKeys } from './demoAi';
 import { FakePush } from './FakePush';
 import { SERVER_URL } from './serverUrl';
 
@@ -20,6 +21,7 @@ async function login(request: LoginRequest) {
   const { token, user } = await real.auth.login(request);
   if (user.email === TEST_LOGINS.pro.email && user.isPro) {
     real.api.authorize(token);
+    await saveDemoKey(real, user);
     await connectSampleMailbox(real, user);
   }
   return { token, user };
@@ -30,6 +32,7 @@ startApp(
     ...real,
     auth: { ...real.auth, login },
     billing: createSandboxBilling(real),
+    connectAi: withDemoKeys(real.connectAi),
     push: real.push ?? fakePush,
     offeredLogins: Object.values(TEST_LOGINS),
   },

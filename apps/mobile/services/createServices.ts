@@ -2,6 +2,7 @@ import type { KeyValueStore } from '@fourmost/sync';
 import { randomUUID } from 'expo-crypto';
 import { openURL } from 'expo-linking';
 import { storeBilling } from '../modules/store-billing';
+import { connectAi, type ConnectAi } from './ai/aiClient';
 import { createApi, type Api } from './api/api';
 import { createAuth, type Auth, type Login } from './auth/auth';
 import type { Billing } from './billing/billing';
@@ -14,6 +15,7 @@ import { createLiveUpdates, type LiveUpdates } from './liveUpdates/liveUpdates';
 import { network, type Network } from './network/network';
 import type { Push } from './push/contract';
 import { push } from './push/push';
+import { loadMicrophone, type LoadMicrophone } from './recorder/recorder';
 import { createSecretStore } from './secrets/secretStore';
 import { deviceStore } from './storage/deviceStore';
 import { createTabLock, type TabLock } from './tabLock/tabLock';
@@ -25,10 +27,12 @@ export interface Services {
   api: Api;
   auth: Auth;
   billing: Billing;
+  connectAi: ConnectAi;
   files: Files;
   haptics: Haptics;
   inbox: Inbox;
   liveUpdates: LiveUpdates;
+  loadMicrophone: LoadMicrophone;
   network: Network;
   /** Null in a browser. */
   push: Push | null;
@@ -49,10 +53,12 @@ export function createServices(serverUrl: string, api = createApi(serverUrl)): S
     api,
     auth: createAuth(api),
     billing: createBilling(api, storeBilling, openURL),
+    connectAi,
     files,
     haptics,
     inbox: createInbox(api),
     liveUpdates: createLiveUpdates(serverUrl),
+    loadMicrophone,
     network,
     push,
     secrets: createSecretStore(deviceStore),

@@ -5,12 +5,21 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import type { Services } from '../services/createServices';
 import { restoreAccount } from './account';
 import { completePurchases } from './middleware/completePurchases';
+import { dropRefusedApprovals } from './middleware/dropRefusedApprovals';
+import { keepReminders } from './middleware/keepReminders';
+import { keepWidgets } from './middleware/keepWidgets';
 import { syncWhenBack } from './middleware/syncWhenBack';
 import { rootReducer, type RootState } from './rootReducer';
 import type { AppDispatch, Listen, Runtime } from './thunk';
 
 /** Work that follows the state whichever screen is open. */
-const LISTENERS: ((listen: Listen) => void)[] = [syncWhenBack, completePurchases];
+const LISTENERS: ((listen: Listen) => void)[] = [
+  syncWhenBack,
+  completePurchases,
+  dropRefusedApprovals,
+  keepWidgets,
+  keepReminders,
+];
 
 const keepingPreferences = (storage: KeyValueStore) =>
   persistReducer<RootState>(

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
+import { AssistantButton } from '../assistant/AssistantButton';
 import { RowCard } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
@@ -49,6 +50,7 @@ export function MatrixActions() {
         label={dueCount > 0 ? t('daily.due.button', { count: dueCount }) : t('daily.due.title')}
         onPress={() => navigation.navigate('Due')}
       />
+      <AssistantButton />
       <IconButton
         icon={EllipsisVertical}
         label={t('matrix.menu')}

@@ -11,7 +11,9 @@ import { Screen } from '../../components/common/Screen';
 import { MatrixActions } from '../../components/matrix/MatrixActions';
 import { MatrixGrid } from '../../components/matrix/MatrixGrid';
 import { WaitingOffer } from '../../components/matrix/WaitingOffer';
+import { ReviewBanner } from '../../components/review/ReviewBanner';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
+import { VoiceButton } from '../../components/voice/VoiceButton';
 import { useDates } from '../../hooks/useDates';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWelcome } from '../../hooks/useWelcome';
@@ -36,6 +38,7 @@ export default function MatrixScreen() {
     >
       <View style={styles.page}>
         <SyncIndicator />
+        <ReviewBanner />
         <WaitingOffer />
         {isEmpty ? (
           <EmptyState
@@ -47,10 +50,17 @@ export default function MatrixScreen() {
         ) : (
           <MatrixGrid />
         )}
-        {!isEmpty && <Button {...add} />}
+        <View style={styles.capture}>
+          {!isEmpty && <Button {...add} style={styles.add} />}
+          <VoiceButton />
+        </View>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, gap: space.sm + 2, padding: space.md } });
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: space.sm + 2, padding: space.md },
+  capture: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
+  add: { flex: 1 },
+});

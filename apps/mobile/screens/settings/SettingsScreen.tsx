@@ -1,19 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
+import { AssistantSettings } from '../../components/assistant/AssistantSettings';
+import { RowCard } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ProSettings } from '../../components/pro/ProSettings';
+import { ReminderSettings } from '../../components/reminders/ReminderSettings';
 import { AccountSettings } from '../../components/settings/AccountSettings';
 import { AppearanceSettings } from '../../components/settings/AppearanceSettings';
 import { LeaveSettings } from '../../components/settings/LeaveSettings';
 import { LimitSettings } from '../../components/settings/LimitSettings';
+import { WidgetSettings } from '../../components/widgets/WidgetSettings';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Screen title={t('common.tabs.settings')} width="form">
       <LimitSettings />
       <AppearanceSettings />
+      <AssistantSettings />
+      <ReminderSettings />
+      <WidgetSettings />
       <ProSettings />
       <AccountSettings />
+      <RowCard>
+        <ListRow
+          icon={Info}
+          title={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowCard>
       <LeaveSettings />
     </Screen>
   );
