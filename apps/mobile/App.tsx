@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -11,6 +11,7 @@ import { useLanguage } from './hooks/useLanguage';
 import { ServicesContext } from './hooks/useServices';
 import { useAppSelector } from './hooks/useStore';
 import { Navigation } from './navigation/Navigation';
+import { ObstacleScreen } from './screens/sync/ObstacleScreen';
 import type { Services } from './services/createServices';
 import { createStore } from './store/createStore';
 
@@ -20,11 +21,16 @@ function Screens() {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const hasLanguage = useLanguage();
   const phase = useAppSelector((state) => state.session.phase);
-  if (phase === 'starting' || !hasLanguage || !(hasFonts || fontError)) return null;
-  return <Navigation />;
+  if (!hasLanguage || !(hasFonts || fontError)) return null;
+  return (
+    <>
+      {phase !== 'starting' && <Navigation />}
+      <ObstacleScreen />
+    </>
+  );
 }
 
-export function App({ services }: { services: Services }) {
+export function App({ services, children }: { services: Services; children?: ReactNode }) {
   const [store] = useState(() => createStore(services));
   return (
     <ServicesContext value={services}>
@@ -35,6 +41,7 @@ export function App({ services }: { services: Services }) {
               <CrashGuard>
                 <Screens />
               </CrashGuard>
+              {children}
             </ThemeProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

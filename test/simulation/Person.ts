@@ -17,6 +17,8 @@ interface Saved extends Save {
 export class Person {
   /** Saves that storage had time to take before any kill. These must not be lost. */
   readonly stored: Saved[] = [];
+  /** The `updatedAt` of each save that a kill overtook. */
+  readonly unstored = new Set<string>();
   readonly typed = new Set<string>();
   /** Texts that this person saw and then replaced, dismissed or discarded. */
   readonly givenUp = new Set<string>();
@@ -67,7 +69,7 @@ export class Person {
   }
 
   async restart(writesUntilKill?: number) {
-    this.storing = [];
+    for (const { updatedAt } of this.storing.splice(0)) this.unstored.add(updatedAt);
     this.undo = this.form = null;
     await this.device.start(writesUntilKill).catch(() => this.device.start());
   }

@@ -23,8 +23,11 @@ export function deviceEqualsServer({ name, device }: Person, { user, rows }: Sna
 }
 
 export function everySaveIsAnswered(person: Person, { everDelivered }: Auditor) {
-  for (const { intents, updatedAt } of person.stored) {
-    const sent = everDelivered.filter((edit) => edit.updatedAt === updatedAt);
+  for (const { intents, updatedAt, time } of person.stored) {
+    // A retry of what was handed back after a restore keeps the record's own time.
+    const sent = everDelivered.filter((edit) =>
+      edit.seen === null ? edit.version >= time : edit.updatedAt === updatedAt,
+    );
     for (const intent of intents) {
       assert(
         sent.some((edit) => isSame(edit, intent)),
@@ -52,7 +55,8 @@ export function everyRefusalIsShown(person: Person, { everDelivered, deliveries 
     );
   };
   for (const edit of own) {
-    if (!edit.error || shown.some((intent) => isSame(intent, edit))) continue;
+    if (!edit.error || person.unstored.has(edit.updatedAt)) continue;
+    if (shown.some((intent) => isSame(intent, edit))) continue;
     const later = everDelivered
       .slice(everDelivered.indexOf(edit))
       .filter(({ deviceId }) => deviceId === edit.deviceId);
