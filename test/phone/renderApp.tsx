@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ENTITIES, Refusal, type Intent, type Locale, type SignedIn } from '@fourmost/core';
 import { act, configure, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { App } from '../../apps/mobile/App';
 import { Unreachable, type Api } from '../../apps/mobile/services/api/api';
 import { savedSignIn } from '../../apps/mobile/services/auth/savedSignIn';
@@ -82,7 +81,6 @@ export async function createPhone({
     onServer: async (path: string) => (await server.request('GET', path, account)).body.data,
     /** Starts the app, from `link` if one is given. */
     async launch(link: string | null = null) {
-      jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
       setLaunchLink(link);
       render(<App services={services} />);
       await screen.findAllByRole('heading');

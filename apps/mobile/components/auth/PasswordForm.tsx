@@ -39,6 +39,7 @@ export function PasswordForm() {
         <EmailField
           {...form.text('email')}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
         <SecretField

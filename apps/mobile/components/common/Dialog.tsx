@@ -2,6 +2,7 @@ import { radius, space, type ColorName } from '@fourmost/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { themedStyles } from '../../hooks/useTheme';
 import { IconBadge } from './IconBadge';
 import { Overlay } from './Overlay';
@@ -18,12 +19,14 @@ interface DialogProps {
 
 /** Open for as long as it is mounted. For a plain question, use `useFeedback().confirm`. */
 export function Dialog({ icon, color, title, onClose, children }: DialogProps) {
+  const fieldInSight = useFieldInSight();
   const styles = useStyles();
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
       <View style={styles.centre}>
         <ScrollView
+          {...fieldInSight}
           keyboardShouldPersistTaps="handled"
           style={styles.dialog}
           contentContainerStyle={styles.content}

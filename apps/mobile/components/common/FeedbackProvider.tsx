@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import {
   FeedbackContext,
   type Feedback,
@@ -10,6 +9,7 @@ import {
 import { ConfirmDialog } from './ConfirmDialog';
 import { FullDialog } from './FullDialog';
 import { NoticeBar } from './NoticeBar';
+import { OverlayHost } from './OverlayHost';
 
 interface Asked {
   question: Question | FullQuestion;
@@ -39,7 +39,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
         <NoticeBar
           notice={notice}
@@ -51,7 +51,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
           ) : (
             <ConfirmDialog {...asked.question} onAnswer={answer} />
           ))}
-      </Portal.Host>
+      </OverlayHost>
     </FeedbackContext>
   );
 }

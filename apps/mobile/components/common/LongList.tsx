@@ -1,7 +1,7 @@
 import { space } from '@fourmost/theme';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { CardSlice } from './Card';
 import { Section } from './Section';
 
@@ -50,6 +50,7 @@ export function LongList<T extends { id: string }>({
       renderItem={renderItem}
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={headingOf ? styles.headed : styles.plain}
     />

@@ -1,6 +1,6 @@
 import { fonts, radius, size, space } from '@fourmost/theme';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import type { Notice } from '../../hooks/useFeedback';
 import { useLayout } from '../../hooks/useLayout';
@@ -24,7 +24,9 @@ export function NoticeBar({
   }, [notice]);
 
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={FOOTER_HEIGHT}
       role="status"
       aria-live="polite"
       style={[styles.stage, { bottom: FOOTER_HEIGHT + (isWide ? 0 : TAB_BAR_HEIGHT) }]}
@@ -44,7 +46,7 @@ export function NoticeBar({
           </Text>
         </Snackbar>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -55,9 +57,10 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  wrapper: { maxWidth: size.form },
+  wrapper: { position: 'relative', maxWidth: size.form },
   bar: { marginHorizontal: space.md, borderRadius: radius.card },
   action: { fontFamily: fonts.semibold, marginVertical: space.md },
 });

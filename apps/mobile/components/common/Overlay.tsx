@@ -1,8 +1,10 @@
+import { motion } from '@fourmost/theme';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { motion } from '@fourmost/theme';
+import { useCovering } from './OverlayHost';
 
 export interface OverlayProps {
   label: string;
@@ -12,24 +14,28 @@ export interface OverlayProps {
 
 /** A portal, because iOS drops a native modal that opens while another is closing. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
+  // A link can open another screen over this one. The overlay then waits, with what was typed in it.
+  const isShown = useIsFocused();
+  useCovering(isShown);
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
+    if (!isShown) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isShown, onClose]);
 
   return (
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
+
         aria-label={label}
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(motion.quick)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isShown && { display: 'none' }]}
       >
         <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
           {children}

@@ -2,6 +2,7 @@ import { size, space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { usePlacement } from '../../hooks/usePlacement';
 import { useColors } from '../../hooks/useTheme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -25,6 +26,7 @@ export function Screen({
   width = 'page',
   ...header
 }: ScreenProps) {
+  const fieldInSight = useFieldInSight();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const placement = usePlacement();
   const frame = {
@@ -46,6 +48,7 @@ export function Screen({
         {title !== undefined && <ScreenHeader title={title} {...header} />}
         {scrolls ? (
           <ScrollView
+            {...fieldInSight}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
           >

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
@@ -21,15 +22,16 @@ interface SheetProps {
 
 /** Choices at the foot of a phone, or in the middle of a wide window. Open while mounted. */
 export function Sheet({ title, onClose, children, scrolls = true }: SheetProps) {
+  const fieldInSight = useFieldInSight();
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { isWide } = useLayout();
 
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
-      <View style={[styles.stage, isWide && styles.wideStage]}>
+      <View style={[styles.stage, { paddingTop: top }, isWide && styles.wideStage]}>
         <View
           style={[
             styles.sheet,
@@ -44,7 +46,11 @@ export function Sheet({ title, onClose, children, scrolls = true }: SheetProps) 
             <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />
           </View>
           {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              {...fieldInSight}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

@@ -1,4 +1,4 @@
-import { fonts, radius, size, space, typography } from '@fourmost/theme';
+import { fonts, radius, size, space, tint, typography } from '@fourmost/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
@@ -69,7 +69,10 @@ export function TextField({
             aria-invalid={!!error}
             placeholder={labelInside ? label : undefined}
             placeholderTextColor={colors.muted}
-            selectionColor={colors.primary}
+            // Android paints the selection opaque.
+            selectionColor={Platform.OS === 'android' ? tint(colors.primary, 0.35) : colors.primary}
+            cursorColor={colors.primary}
+            selectionHandleColor={colors.primary}
             keyboardAppearance={scheme}
             // A browser's text area is two lines high unless told otherwise.
             {...(marked !== undefined && Platform.OS === 'web' && { rows: 1 })}

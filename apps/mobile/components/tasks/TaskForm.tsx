@@ -122,4 +122,4 @@ export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
   );
 }
 
-const styles = StyleSheet.create({ notes: { minHeight: 140 } });
+const styles = StyleSheet.create({ notes: { minHeight: 140, maxHeight: 220 } });
