@@ -29,6 +29,8 @@ const AINO = ['Aino Virta', 'aino@virtatilit.example'] as const;
 const MIKKO = ['Mikko Hämäläinen', 'mikko@hamalainen.example'] as const;
 const PRINTER = ['Turku Print Shop', 'orders@turkuprint.example'] as const;
 
+export const OFFER_MAIL_ID = '19b7a1c04e5d2f01';
+
 const inDays = (count: number) => addDays(dayOf(Date.now()), count);
 
 const mail = (id: string, subject: string, from: FakeMail['from'], hoursAgo: number): FakeMail => ({
@@ -48,7 +50,7 @@ export function meeting(title: string, days: number, time: string, minutes: numb
 export const SAMPLES: Record<MailProvider, () => { mails: FakeMail[]; events: FakeEvent[] }> = {
   GOOGLE: () => ({
     mails: [
-      mail('19b7a1c04e5d2f01', 'Re: Revised offer', LENA, 0.6),
+      mail(OFFER_MAIL_ID, 'Re: Revised offer', LENA, 0.6),
       mail('19b7a1c04e5d2f02', 'Workshop dates', JONAS, 1.2),
       mail('19b7a1c04e5d2f03', 'Contract renewal', MARTA, 24),
       mail('19b7a1c04e5d2f04', 'Invoice 1042', AINO, 27),

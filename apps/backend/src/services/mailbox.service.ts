@@ -12,13 +12,8 @@ import {
   type MailProvider,
   type MailRequest,
 } from '@fourmost/core/mailbox';
-import type { z } from 'zod';
 import type { Context } from '../config/context';
-import {
-  PROVIDER_ORIGINS,
-  type MailboxOptions,
-  type mailboxSettings,
-} from '../config/mailbox.config';
+import { PROVIDER_ORIGINS } from '../config/mailbox.config';
 import { isLiveState, spendState, storeState } from '../models/mailbox.model';
 import { digest } from '../utils/digest';
 import { google } from './mailbox/google.provider';
@@ -29,9 +24,7 @@ import { optionalText } from './mailbox/upstream';
 const callbackQuery = oauthFailure.extend({ state: optionalText, code: optionalText });
 
 /** Passes tokens and mail between a device and its provider, and keeps neither. */
-export function createMailboxService(
-  context: Context & MailboxOptions & { settings: z.output<typeof mailboxSettings> },
-) {
+export function createMailboxService(context: Context) {
   const { db, settings, providerOrigins = PROVIDER_ORIGINS } = context;
   const providers = { GOOGLE: google(providerOrigins), MICROSOFT: microsoft(providerOrigins) };
   const callback = `${context.apiOrigin ?? settings.PUBLIC_URL}/api/mailbox/callback`;

@@ -1,5 +1,25 @@
-import type { Routes } from '../route';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { onDemand } from '../../components/common/onDemand';
+import type { Routes, Tab } from '../route';
 
-export interface InboxParams {}
+export interface InboxParams {
+  ConnectedAccounts: undefined;
+}
 
-export const inboxRoutes: Routes<InboxParams> = {};
+const screen = (name: 'InboxScreen' | 'ConnectedAccountsScreen') =>
+  onDemand(async () => ({ default: (await import('../../screens/inbox'))[name] }));
+
+export const inboxTab: Tab = {
+  path: 'inbox',
+  screen: screen('InboxScreen'),
+  icon: Inbox,
+  label: 'common.tabs.inbox',
+};
+
+export const inboxRoutes: Routes<InboxParams> = {
+  ConnectedAccounts: {
+    path: 'settings/accounts',
+    screen: screen('ConnectedAccountsScreen'),
+    isPanel: true,
+  },
+};

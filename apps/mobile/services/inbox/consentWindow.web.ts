@@ -6,7 +6,8 @@ const windowName = 'fourmost-consent';
 /** Opens the window empty while the tap still counts. Its address has yet to be fetched. */
 export function reserveConsentWindow(): ConsentWindow | null {
   const popup = window.open('', windowName, 'popup,width=500,height=650');
-  return popup && { returnTo: 'web', windowName, close: () => popup.close() };
+  if (!popup) return null;
+  return { returnTo: 'web', windowName, bringForward: () => popup.focus(), close: () => popup.close() };
 }
 
 /**

@@ -14,6 +14,7 @@ export type ConsentRequest = Pick<AuthorizeRequest, 'provider' | 'loginHint'>;
 /** Where the provider's consent page shows, and how its answer comes back. */
 export interface ConsentWindow extends Pick<AuthorizeRequest, 'returnTo'> {
   windowName?: string;
+  bringForward(): void;
   close(): void;
 }
 
@@ -29,23 +30,27 @@ export interface DeviceCalendar {
 
 export interface Inbox {
   relay: Relay;
-  /** Call it straight from the tap: a browser opens no window later. Null if it blocks even that. */
-  askConsent(request: ConsentRequest): Promise<ExchangeRequest | null>;
+  /** Call it straight from the tap: a browser opens no window later. */
+  askConsent(request: ConsentRequest): Promise<ExchangeRequest | 'windowBlocked' | 'alreadyAsking'>;
   /** A browser has none. */
   deviceCalendar: DeviceCalendar | null;
 }
 
 export function createInbox(api: Api): Inbox {
   const relay = createRelay(api);
+  let asking: ConsentWindow | null = null;
   return {
     relay,
     deviceCalendar,
     async askConsent(request) {
-      const consentWindow = reserveConsentWindow();
-      if (!consentWindow) return null;
+      asking?.bringForward();
+      if (asking) return 'alreadyAsking';
+      const consentWindow = (asking = reserveConsentWindow());
+      if (!consentWindow) return 'windowBlocked';
       try {
         return await (await import('./consent')).promptForConsent(relay, request, consentWindow);
       } finally {
+        asking = null;
         consentWindow.close();
       }
     },

@@ -1,0 +1,55 @@
+import Trash from 'lucide-react-native/icons/trash';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { Connection } from '../../services/inbox/connection';
+import { openMailboxes } from '../../store/mailboxes';
+import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { permissionsPageOf, PROVIDER_NAMES } from './providers';
+
+export function AccountRow({ connection }: { connection: Connection }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { confirm, notify } = useFeedback();
+  const { provider, accountEmail: account, state } = connection;
+
+  async function disconnect() {
+    const isSure = await confirm({
+      icon: Unplug,
+      color: 'danger',
+      title: t('inbox.disconnect.title'),
+      message: t(`inbox.disconnect.${provider}`, { account }),
+      confirmLabel: t('inbox.disconnect.action'),
+    });
+    if (!isSure) return;
+    const isGrantEnded = await (await dispatch(openMailboxes()))?.disconnect(connection);
+    if (isGrantEnded) return notify({ message: t('inbox.disconnect.done', { account }) });
+    notify({
+      message: t('inbox.disconnect.stillListed', { provider: PROVIDER_NAMES[provider] }),
+      action: {
+        label: t('inbox.disconnect.manage'),
+        onPress: () => Linking.openURL(permissionsPageOf(connection)),
+      },
+    });
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar name={PROVIDER_NAMES[provider]} />}
+      title={account}
+      subtitle={`${PROVIDER_NAMES[provider]} · ${t(`inbox.states.${state}`)}`}
+      trailing={
+        <IconButton
+          icon={Trash}
+          color="danger"
+          label={`${t('inbox.disconnect.action')}, ${account}`}
+          onPress={disconnect}
+        />
+      }
+    />
+  );
+}

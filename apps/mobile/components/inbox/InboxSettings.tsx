@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Link from 'lucide-react-native/icons/link';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../common/ListRow';
+import { SettingsCard } from '../common/SettingsCard';
+import { useConnections } from './useConnections';
+
+export function InboxSettings() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const connections = useConnections();
+  const hasExpired = connections?.some(({ state }) => state === 'EXPIRED');
+  const count = connections && String(connections.length || t('common.none'));
+  return (
+    <SettingsCard icon={Inbox} color="info" title={t('inbox.title')}>
+      <ListRow
+        icon={Link}
+        title={t('inbox.accounts')}
+        value={hasExpired ? t('inbox.states.EXPIRED') : count}
+        onPress={() => navigation.navigate('ConnectedAccounts')}
+      />
+    </SettingsCard>
+  );
+}

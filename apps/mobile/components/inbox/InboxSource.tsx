@@ -1,0 +1,29 @@
+import type { Task } from '@fourmost/core';
+import { parseSource } from '@fourmost/core/source';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { RowCard } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { IconBadge } from '../common/IconBadge';
+import { ListRow } from '../common/ListRow';
+
+/** The way back to the mail or event that a task was made from. */
+export function InboxSource({ task }: { task: Pick<Task, 'sourceRef'> }) {
+  const { t } = useTranslation();
+  const source = parseSource(task.sourceRef);
+  if (!source) return null;
+  return (
+    <RowCard>
+      <ListRow
+        leading={<IconBadge icon={source.kind === 'mail' ? Mail : CalendarDays} />}
+        title={t(`inbox.madeFrom.${source.kind}`)}
+        subtitle={t(`inbox.open.${source.provider}.${source.kind}`)}
+        trailing={<Icon icon={ExternalLink} size={18} />}
+        onPress={() => Linking.openURL(source.url)}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,20 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../common/EmptyState';
+import { ConnectFlow } from './ConnectFlow';
+
+export function NoAccounts() {
+  const { t } = useTranslation();
+  return (
+    <ConnectFlow>
+      {(button) => (
+        <EmptyState
+          icon={Inbox}
+          title={t('inbox.empty.title')}
+          message={t('inbox.empty.message')}
+          action={button}
+        />
+      )}
+    </ConnectFlow>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { Skeleton } from '../../components/common/Skeleton';
+import { ItemList } from '../../components/inbox/ItemList';
+import { NoAccounts } from '../../components/inbox/NoAccounts';
+import { useConnections } from '../../components/inbox/useConnections';
+import { useRefresh } from '../../components/inbox/useRefresh';
+import { ProGate } from '../../components/pro/ProGate';
+
+function Inbox() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const connections = useConnections();
+  const { isRefreshing, refresh } = useRefresh();
+
+  if (!connections?.length) {
+    return <Screen title={t('inbox.title')}>{connections ? <NoAccounts /> : <Skeleton />}</Screen>;
+  }
+  return (
+    <Screen
+      title={t('inbox.title')}
+      scrolls={false}
+      actions={
+        <>
+          <IconButton
+            icon={RefreshCw}
+            color={isRefreshing ? 'border' : 'primary'}
+            label={t('inbox.refresh')}
+            onPress={refresh}
+          />
+          <IconButton
+            icon={UserRoundCog}
+            label={t('inbox.accounts')}
+            onPress={() => navigation.navigate('ConnectedAccounts')}
+          />
+        </>
+      }
+    >
+      <ItemList connections={connections} isRefreshing={isRefreshing} onRefresh={refresh} />
+    </Screen>
+  );
+}
+
+export default function InboxScreen() {
+  const { t } = useTranslation();
+  return (
+    <ProGate feature="inbox" title={t('inbox.title')}>
+      <Inbox />
+    </ProGate>
+  );
+}
