@@ -1,6 +1,5 @@
 import type { User } from '@fourmost/core';
 import type { Services } from '@fourmost/mobile/services/createServices';
-import type { Inbox } from '@fourmost/mobile/services/inbox/inbox';
 import { SAMPLE_CODE } from '../../test/fakes/mailProvider/sampleAccounts';
 
 /** The example pair of RFC 7636. */
@@ -8,7 +7,7 @@ const codeVerifier = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
 const codeChallenge = 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM';
 
 /** Connects the fake provider's Google account by the real exchange, without the consent page. */
-export async function connectSampleMailbox(services: Services & { inbox: Inbox }, user: User) {
+export async function connectSampleMailbox(services: Services, user: User) {
   const { Mailboxes } = await import('@fourmost/mobile/services/inbox/Mailboxes');
   const mailboxes = await Mailboxes.open({ services, userId: user.id, isSignedIn: () => true });
   const { relay } = services.inbox;

@@ -29,7 +29,13 @@ const LATER_AT_FIRST = 2;
 
 type Entry = InboxItem | { kind: 'note'; id: 'noEvents' | 'noMail' } | { kind: 'fold'; id: 'fold' };
 
-const under = (heading: string, entries: Entry[]) =>
+interface Row {
+  id: string;
+  heading: string;
+  entry: Entry;
+}
+
+const under = (heading: string, entries: Entry[]): Row[] =>
   entries.map((entry) => ({ id: entry.id, heading, entry }));
 
 const orNote = (items: InboxItem[], id: 'noEvents' | 'noMail'): Entry[] =>
@@ -67,7 +73,7 @@ export function ItemList({ connections, isRefreshing, onRefresh }: ItemListProps
   const mailRows = under(t('inbox.recentMail'), orNote(mail, 'noMail'));
   const rows = [hasFetched('calendar') ? eventRows : [], hasFetched('mail') ? mailRows : []].flat();
 
-  function renderRow({ entry }: { entry: Entry }) {
+  function renderRow({ entry }: Row) {
     if (entry.kind === 'mail') return <MailRow mail={entry} />;
     if (entry.kind === 'event') return <EventRow event={entry} day={day} />;
     if (entry.kind === 'note') return <ListRow color="muted" title={t(`inbox.${entry.id}`)} />;
