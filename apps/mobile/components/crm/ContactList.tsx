@@ -34,6 +34,7 @@ export const ContactList = memo(function ContactList({ contacts, order, terms }:
   return (
     <LongList
       items={ordered}
+      query={terms}
       headingOf={({ id }) => (order === 'name' ? total : latest.has(id) ? contacted : notContacted)}
       renderRow={(contact) => <ContactRow contact={contact} terms={terms} />}
     />

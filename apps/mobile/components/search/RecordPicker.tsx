@@ -98,6 +98,7 @@ export default function RecordPicker({ entity, value, onPick, onClose }: RecordP
       </View>
       <LongList
         items={choices}
+        query={name}
         renderRow={({ id, name: title, company, status }) => (
           <OptionRow
             title={title}

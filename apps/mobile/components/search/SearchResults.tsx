@@ -45,6 +45,7 @@ export const SearchResults = memo(function SearchResults({ terms }: { terms: Ter
         {records ? (
           <LongList
             items={records}
+            query={terms}
             renderRow={(record) => <FoundRow record={record} terms={terms} />}
           />
         ) : (
