@@ -6,10 +6,12 @@ import { onDemand } from '../components/common/onDemand';
 import MatrixScreen from '../screens/matrix/MatrixScreen';
 import type { TabName } from './params';
 import type { Tab } from './route';
+import { inboxTab } from './routes/inbox.routes';
 
-export const TABS: Partial<Record<TabName, Tab>> = {
+export const TABS: Record<TabName, Tab> = {
   // The first screen ships with the app's start, to save it a round trip.
   Matrix: { path: '', screen: MatrixScreen, icon: LayoutGrid, label: 'common.tabs.matrix' },
+  Inbox: inboxTab,
   Projects: {
     path: 'projects',
     screen: onDemand(() => import('../screens/projects/ProjectsScreen')),

@@ -14,6 +14,7 @@ import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
 import { ContactField } from '../crm/ContactField';
+import { InboxSource } from '../inbox/InboxSource';
 import { ProjectField } from '../projects/ProjectField';
 import { DueDateField } from './DueDateField';
 import { PriorityFields } from './PriorityFields';
@@ -85,6 +86,7 @@ export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
         autoFocus={initialValues.title === ''}
         onSubmitEditing={form.submit}
       />
+      <InboxSource task={form.values} />
       <PriorityFields flags={form.values} onChange={form.set} />
       <Section title={t('tasks.details')}>
         <RowCard>

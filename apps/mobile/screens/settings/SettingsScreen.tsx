@@ -5,6 +5,7 @@ import { AssistantSettings } from '../../components/assistant/AssistantSettings'
 import { RowCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
+import { InboxSettings } from '../../components/inbox/InboxSettings';
 import { ProSettings } from '../../components/pro/ProSettings';
 import { ReminderSettings } from '../../components/reminders/ReminderSettings';
 import { AccountSettings } from '../../components/settings/AccountSettings';
@@ -21,6 +22,7 @@ export default function SettingsScreen() {
       <LimitSettings />
       <AppearanceSettings />
       <AssistantSettings />
+      <InboxSettings />
       <ReminderSettings />
       <WidgetSettings />
       <ProSettings />

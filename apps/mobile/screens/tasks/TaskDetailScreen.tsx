@@ -19,6 +19,7 @@ import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { WithRecord } from '../../components/common/WithRecord';
 import { ActivitySource } from '../../components/crm/ActivitySource';
+import { InboxSource } from '../../components/inbox/InboxSource';
 import { Markdown } from '../../components/markdown/Markdown';
 import { OtherVersions } from '../../components/sync/OtherVersions';
 import { MoveSheet } from '../../components/tasks/MoveSheet';
@@ -76,6 +77,7 @@ function TaskDetail({ task }: { task: Task }) {
       {isOpen && task.waitingFor && <WaitingCard task={task} wanted={task.waitingFor} />}
       <TaskDetails task={task} />
       <ActivitySource task={task} />
+      <InboxSource task={task} />
       <StepList taskId={task.id} />
       <RowCard>
         {isOpen && <ListRow icon={Move} title={t('tasks.move')} onPress={() => setMoving(true)} />}
