@@ -1,6 +1,5 @@
 import type { StoreName, Subscription } from '@fourmost/core/billing';
 import type { Database } from '../config/database';
-import { instantOf } from './columns';
 
 /** One store subscription through all its renewals, and the account that it is bound to. */
 export interface Purchase {
@@ -29,15 +28,14 @@ const standing = (db: Database) => db('purchases').where({ is_replaced: false })
 export const findPurchase = (db: Database, store: StoreName, key: string) =>
   db('purchases').where({ store, key }).first<Purchase | undefined>(PURCHASE);
 
-export const findSubscription = (db: Database, userId: string) =>
-  standing(db)
+export async function findSubscription(db: Database, userId: string): Promise<Subscription | null> {
+  const latest = await standing(db)
     .where({ user_id: userId })
     .orderBy('grants_until', 'desc')
-    .first<Subscription | undefined>(
-      'store',
-      'renews',
-      db.raw(`${instantOf('expires_at')} as "expiresAt"`),
-    );
+    .first<Purchase | undefined>(PURCHASE);
+  if (!latest) return null;
+  return { store: latest.store, renews: latest.renews, expiresAt: latest.expiresAt.toISOString() };
+}
 
 interface Check {
   checkedAt: Date;

@@ -11,8 +11,7 @@ export async function readBillingStatus(
   { db, verifiers }: Context,
   { id, isPro }: User,
 ): Promise<BillingStatus> {
-  const subscription = (await findSubscription(db, id)) ?? null;
-  return { isPro, subscription, stores: storesOf(verifiers) };
+  return { isPro, subscription: await findSubscription(db, id), stores: storesOf(verifiers) };
 }
 
 /** Asks the store about a device's purchase, and grants Pro for it or refuses it. */
@@ -31,6 +30,8 @@ export async function claimPurchase(
     throw new Refusal('UNAVAILABLE');
   });
   const refusal = await applyAnswer(context, userId, { store, report, checkedAt });
-  if (refusal) throw purchaseRefused(refusal);
-  return readBillingStatus(context, (await readAccount(context.db, userId)).user);
+  const { user } = await readAccount(context.db, userId);
+  // A store may still call a purchase paid after another has replaced it.
+  if (refusal || !user.isPro) throw purchaseRefused(refusal ?? 'expired');
+  return readBillingStatus(context, user);
 }

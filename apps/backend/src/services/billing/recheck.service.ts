@@ -1,4 +1,3 @@
-import { setInterval } from 'node:timers/promises';
 import type { Context } from '../../config/context';
 import { describeError } from '../../config/logger';
 import { takeDuePurchases, type Purchase } from '../../models/purchase.model';
@@ -30,18 +29,20 @@ export async function recheckDuePurchases(context: Context, signal?: AbortSignal
   }
 }
 
-async function recheckEachRound(context: Context, signal: AbortSignal) {
-  for await (const round of setInterval(ROUND_MS, recheckDuePurchases, { signal })) {
-    await round(context, signal).catch((error) =>
-      context.logger.warn('Rechecking purchases failed.', describeError(error)),
-    );
-  }
-}
-
 /** On a timer, so that no request ever waits for a store. Returns the function that stops it. */
 export function keepRecheckingPurchases(context: Context) {
   const stopping = new AbortController();
-  // It rejects only when it is stopped.
-  recheckEachRound(context, stopping.signal).catch(() => undefined);
-  return () => stopping.abort();
+  let timer = setTimeout(round, ROUND_MS);
+
+  async function round() {
+    await recheckDuePurchases(context, stopping.signal).catch((error) =>
+      context.logger.warn('Rechecking purchases failed.', describeError(error)),
+    );
+    if (!stopping.signal.aborted) timer = setTimeout(round, ROUND_MS);
+  }
+
+  return () => {
+    stopping.abort();
+    clearTimeout(timer);
+  };
 }
