@@ -20,7 +20,7 @@ export const NEW_ACCOUNT: AccountData = {
   suggestion: [],
 };
 
-/** A plan without ids or timestamps, so that two runs can be compared. */
+/** A plan without ids, timestamps or row numbers, so that two spellings of a file compare equal. */
 export function describePlan({ intents, skipped }: ImportPlan) {
   const added = <E extends ItemEntity>(entity: E) =>
     intents
@@ -53,6 +53,6 @@ export function describePlan({ intents, skipped }: ImportPlan) {
       email,
       phone,
     })),
-    skipped,
+    skipped: skipped.map(({ reason, text }) => ({ reason, text })),
   };
 }

@@ -9,6 +9,7 @@ export const SKIP_REASONS = [
   'duplicate',
   'noTitle',
   'noName',
+  'total',
   'unreadable',
   'field',
   'section',

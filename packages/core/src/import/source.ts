@@ -51,9 +51,13 @@ export function openFile(name: string, bytes: Uint8Array): Source {
     return { name, format: 'backup', reading: readBackup(text) };
   requireWithin(MAX_MEGABYTES, bytes.length);
   if (isJson || /^\s*(<[!?a-z]|BEGIN:VCALENDAR)/i.test(text)) throw new FileRefusal('unrelated');
-  if (text.includes('\0')) throw new FileRefusal('encoding');
+  // UTF-16 without a byte-order mark passes for UTF-8 in which every other character is NUL.
+  if (text.slice(0, 2).includes('\0')) throw new FileRefusal('encoding');
 
-  const lines = text.normalize().replace(/\r\r?\n|\r/g, '\n');
+  const lines = text
+    .normalize()
+    .replaceAll('\0', '')
+    .replace(/\r\r?\n|\r/g, '\n');
   const cards = splitCards(lines);
   if (cards.length > 0 && (/^\s*BEGIN:/i.test(lines) || /\.vcf$/i.test(name))) {
     requireRowCount(cards.length);

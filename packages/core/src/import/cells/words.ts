@@ -1,4 +1,4 @@
-import { fold } from '../../capture/fold';
+import { fold } from '../../search/fold';
 
 /** A word without its case, accents, spaces and punctuation: "Due_Date" is "duedate". */
 export const keyOf = (text: string) => fold(text).replace(/[\s\u200B\uFEFF_.,:;*?'’"()/–-]+/g, '');

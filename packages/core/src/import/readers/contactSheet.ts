@@ -27,10 +27,14 @@ const valuesIn = (cells: Cell[], separator: RegExp) =>
 
 export function readContactSheet(table: Table, { roles }: Layout, { now }: ReadOptions): Reading {
   const { cell, cells } = columnsBy<ContactRole>(table, roles);
+  // A mobile number comes before the office's, and "E-mail" before "E-mail 2".
   const ranks = new Map(
-    table.header.cells.map((label) => [label, roleOf('contacts', label)?.rank]),
+    table.header.cells.map((label) => [
+      label,
+      (roleOf('contacts', label)?.rank ?? 0) + Number(/\d/.exec(label) ?? 0),
+    ]),
   );
-  const mobileFirst = (a: Cell, b: Cell) => (ranks.get(a.label) ?? 0) - (ranks.get(b.label) ?? 0);
+  const bestFirst = (a: Cell, b: Cell) => (ranks.get(a.label) ?? 0) - (ranks.get(b.label) ?? 0);
 
   const drafts = table.rows.map((row) => {
     const text = (role: ContactRole) => cell(row, role).text;
@@ -38,8 +42,8 @@ export function readContactSheet(table: Table, { roles }: Layout, { now }: ReadO
       row: row.number,
       name: fullName(text('name'), text('firstName'), text('middleName'), text('lastName')),
       company: text('company'),
-      emails: valuesIn(cells(row, 'email'), BETWEEN_EMAILS),
-      phones: valuesIn(cells(row, 'phone').sort(mobileFirst), BETWEEN_PHONES),
+      emails: valuesIn(cells(row, 'email').sort(bestFirst), BETWEEN_EMAILS),
+      phones: valuesIn(cells(row, 'phone').sort(bestFirst), BETWEEN_PHONES),
       notes: cells(row, 'notes').map((notes) => notes.text),
     };
   });

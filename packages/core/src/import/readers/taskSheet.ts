@@ -18,6 +18,7 @@ import type { Layout } from '../table/layout';
 import type { Table } from '../table/readTable';
 import type { TaskRole } from '../table/roles';
 
+const TOTAL = /^((grand )?total|yhteensä|summa|totalt|summe|gesamt):?$/i;
 const STEP_LINE = /^ *(?:[-*•] +)?(?:\[([ x]?)\] *)?(\S.*)/gim;
 
 const stepsIn = (text: string) =>
@@ -82,11 +83,12 @@ export function readTaskSheet(
 
   for (const row of table.rows) {
     const cellOf = (role: TaskRole) => cell(row, role);
-    if (!cellOf('title').text) {
-      skipped.push({ row: row.number, reason: 'noTitle', text: rowText(row) });
+    const title = cellOf('title').text;
+    if (!title || (row === table.rows.at(-1) && TOTAL.test(title))) {
+      skipped.push({ row: row.number, reason: title ? 'total' : 'noTitle', text: rowText(row) });
       continue;
     }
-    const task = draftTask(row.number, cellOf('title').text, {
+    const task = draftTask(row.number, title, {
       notes: cells(row, 'notes').map((notes) => (hasOneNotesColumn ? notes.text : labelled(notes))),
       project: cellOf('project').text,
       contact: cellOf('contact').text,

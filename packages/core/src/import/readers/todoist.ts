@@ -2,6 +2,7 @@ import { LOCALES } from '../../schemas/user';
 import { dayOf } from '../../time/days';
 import { dateReader } from '../cells/dates';
 import { scheduler } from '../cells/schedule';
+import { keyOf } from '../cells/words';
 import { draftTask, labelled, withSubtasksAsSteps, type TaskDraft } from '../drafts/taskDraft';
 import { taskEntries } from '../drafts/taskEntries';
 import type { Reading, ReadOptions } from '../reading';
@@ -41,7 +42,7 @@ export function readTodoist(
 
   for (const row of table.rows) {
     const text = (name: string) => cell(row, name).text;
-    const [type, content] = [text('type').toLowerCase(), text('content')];
+    const [type, content] = [keyOf(text('type')), text('content')];
     if (type === 'section') {
       skipped.push({ row: row.number, reason: 'section', text: content });
       top = undefined;

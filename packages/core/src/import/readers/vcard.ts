@@ -6,13 +6,13 @@ import type { Reading, ReadOptions, Skip } from '../reading';
 /** What a user would miss. The rest of a card is bookkeeping. */
 const LEFT_OUT = ['adr', 'bday', 'anniversary', 'nickname', 'photo', 'title', 'role', 'url'];
 /** Version 2.1 continues an encoded line with a final "=", which the parser does not know. */
-const ENCODED_LINES = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(.*=\n(?!END:VCARD))+/gim;
+const ENCODED_LINES = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(.*= *\n(?!END:VCARD))+/gim;
 
 export const splitCards = (text: string) =>
   text.split(/^\uFEFF?(?=BEGIN:VCARD)/im).filter((card) => /^BEGIN:VCARD/i.test(card));
 
 function parseCard(text: string) {
-  const lines = text.replace(ENCODED_LINES, (encoded) => encoded.replaceAll('=\n', ''));
+  const lines = text.replace(ENCODED_LINES, (encoded) => encoded.replace(/= *\n/g, ''));
   return new VCard().parse(lines.replaceAll('\n', '\r\n'));
 }
 

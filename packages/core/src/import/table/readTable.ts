@@ -21,7 +21,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** How far into a file its header may be. */
 const HEAD = { rows: 30, characters: 50_000 };
 
-const clean = (cell: string) => unguarded(cell.trim()).trim();
+/** A ruled line, or the fence around a table that was copied from a chat. */
+const DECORATION = /^(```\w*|-{3,}|={3,})$/;
+
+const clean = (cell: string) => unguarded(cell.trim().replace(DECORATION, '')).trim();
 
 function knownHeaders(cells: string[]) {
   const guesses = SHEET_KINDS.map((kind) => guessRoles(kind, cells));
@@ -30,33 +33,50 @@ function knownHeaders(cells: string[]) {
   );
 }
 
-/**
- * The delimiter and the row that give the most known headers or, with none known, the most cells.
- * Papa Parse's own guess goes by how even the rows are, which a title above the header upsets.
- */
-function findHeader(text: string) {
-  let best = { delimiter: ',', number: 1, known: 0, width: 0 };
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(text.slice(0, HEAD.characters), {
-      delimiter,
-      preview: HEAD.rows,
+/** The first rows under each delimiter, as headers that they might be. */
+function candidatesIn(text: string) {
+  const head = text.slice(0, HEAD.characters);
+  return DELIMITERS.flatMap((mark) => {
+    // In `a, "b, c"` the quotes only count if the space belongs to the delimiter.
+    const delimiters = head.includes(`${mark} "`) ? [`${mark} `, mark] : [mark];
+    return delimiters.flatMap((delimiter) => {
+      const rows = Papa.parse<string[]>(head, { delimiter, preview: HEAD.rows })
+        .data.map((cells, index) => ({ number: index + 1, cells: cells.map(clean) }))
+        .filter(({ cells }) => cells.some(Boolean));
+      return rows.map(({ number, cells }, index) => {
+        const below = rows.slice(index + 1);
+        const split = below.filter((row) => row.cells.length > 1);
+        const headsColumns = index === 0 || split.length > below.length / 2;
+        return {
+          delimiter,
+          number,
+          headsColumns,
+          known: knownHeaders(cells),
+          width: cells.filter(Boolean).length,
+        };
+      });
     });
-    for (const [index, cells] of data.entries()) {
-      const width = cells.filter(clean).length;
-      const known = knownHeaders(cells.map(clean));
-      // Below a header that is known, a row is no better for having stray cells.
-      const isWider = width > best.width && best.width < (known > 1 ? 0 : 2);
-      if (known < best.known || (known === best.known && !isWider)) continue;
-      const isSpaced = width > 1 && cells.slice(1).every((cell) => cell.startsWith(' '));
-      best = {
-        delimiter: isSpaced && text.includes(`${delimiter} "`) ? `${delimiter} ` : delimiter,
-        number: index + 1,
-        known,
-        width,
-      };
-    }
-  }
-  return best;
+  }).sort((a, b) => a.number - b.number);
+}
+
+type Candidate = ReturnType<typeof candidatesIn>[number];
+
+/** Data can look like a header ("Email", "Phone, email"), so a later row needs good grounds. */
+function beats(later: Candidate, best: Candidate) {
+  if (later.headsColumns && later.width > best.width && best.width === 1)
+    return later.known >= best.known;
+  if (later.known > 1) return later.known > best.known && (later.headsColumns || best.known === 0);
+  return (
+    later.known > best.known &&
+    (later.width > best.width || (best.width === 1 && later.number <= 3))
+  );
+}
+
+/** Papa Parse's own guess goes by how even the rows are, which a title above the header upsets. */
+function findHeader(text: string) {
+  const [first, ...rest] = candidatesIn(text);
+  if (!first) throw new FileRefusal('empty');
+  return rest.reduce((best, later) => (beats(later, best) ? later : best), first);
 }
 
 /** CSV or TSV, with its cells trimmed and without blank rows or repeats of the header. */

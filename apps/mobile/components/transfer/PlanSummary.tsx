@@ -1,0 +1,61 @@
+import { QUADRANTS, limitOf } from '@fourmost/core';
+import type { ImportPlan } from '@fourmost/core/import';
+import { space } from '@fourmost/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { QuadrantGauge } from '../tasks/QuadrantGauge';
+import { countsText } from './countsText';
+import { FirstRows } from './FirstRows';
+
+/** What an import adds, and how the matrix will then stand. */
+export function PlanSummary({ plan }: { plan: ImportPlan }) {
+  const { t } = useTranslation();
+  const { isCramped } = useLayout();
+  const { added, open, waiting } = plan;
+  const finished = QUADRANTS.reduce((rest, quadrant) => rest - open[quadrant], added.task);
+  const remarks = [
+    waiting > 0 && t('transfer.preview.waiting', { count: waiting }),
+    finished > 0 && t('transfer.preview.finished', { count: finished }),
+  ].filter(Boolean);
+
+  return (
+    <Section title={t('transfer.preview.adds')}>
+      <Text variant="cardTitle">{countsText(t, (entity) => added[entity])}</Text>
+      {added.task > finished && (
+        <View style={styles.grid}>
+          {QUADRANTS.map((quadrant) => (
+            <View
+              key={quadrant}
+              role="group"
+              aria-label={t(`common.quadrants.${quadrant}`)}
+              style={isCramped ? styles.whole : styles.half}
+            >
+              <QuadrantGauge
+                quadrant={quadrant}
+                title={t(`common.quadrants.${quadrant}`)}
+                caption={t('transfer.preview.new', { count: open[quadrant] })}
+                incoming={open[quadrant]}
+                limit={limitOf(quadrant, plan.doNowLimit)}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      {remarks.length > 0 && (
+        <Text variant="caption" color="muted">
+          {remarks.join(' ')}
+        </Text>
+      )}
+      <FirstRows intents={plan.intents} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexBasis: '45%', minWidth: 170 },
+  whole: { width: '100%' },
+});

@@ -1,0 +1,2 @@
+export { default as Export } from './ExportScreen';
+export { default as Import } from './ImportScreen';
