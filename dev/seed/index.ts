@@ -5,13 +5,22 @@ import { TEST_LOGINS, type LoginName } from '../logins';
 import { activitySeed } from './activities';
 import { contactSeed } from './contacts';
 import { historySeed } from './history';
+import { inboxSeed } from './inbox';
 import { noteSeed } from './notes';
 import { projectSeed } from './projects';
 import type { Seed } from './seed';
 import { taskSeed } from './tasks';
 
 /** A seed comes after those whose items it links to. */
-const SEEDS: Seed[] = [projectSeed, contactSeed, taskSeed, historySeed, noteSeed, activitySeed];
+const SEEDS: Seed[] = [
+  projectSeed,
+  contactSeed,
+  taskSeed,
+  historySeed,
+  noteSeed,
+  activitySeed,
+  inboxSeed,
+];
 
 export const sampleData: Seed = (login) => SEEDS.flatMap((seed) => seed(login));
 

@@ -1,3 +1,5 @@
+// First, so that every schema is compiled: validation is much of what a long replay costs.
+import 'zod/compile';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import { createLogger } from './config/logger';
