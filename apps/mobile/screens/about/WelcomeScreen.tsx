@@ -34,6 +34,11 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           label={t('onboarding.firstTask')}
           onPress={() => navigation.replace('NewTask')}
         />
+        <Button
+          variant="outline"
+          label={t('onboarding.import')}
+          onPress={() => navigation.replace('Import')}
+        />
       </>
     );
 

@@ -12,6 +12,7 @@ import { AccountSettings } from '../../components/settings/AccountSettings';
 import { AppearanceSettings } from '../../components/settings/AppearanceSettings';
 import { LeaveSettings } from '../../components/settings/LeaveSettings';
 import { LimitSettings } from '../../components/settings/LimitSettings';
+import { TransferSettings } from '../../components/transfer/TransferSettings';
 import { WidgetSettings } from '../../components/widgets/WidgetSettings';
 
 export default function SettingsScreen() {
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
       <InboxSettings />
       <ReminderSettings />
       <WidgetSettings />
+      <TransferSettings />
       <ProSettings />
       <AccountSettings />
       <RowCard>
