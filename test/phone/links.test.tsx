@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CONSENT_RETURN } from '@fourmost/core/mailbox';
 import { screen } from '@testing-library/react-native';
 import { taskIn } from '../browser/matrix';
 import { tap, type } from './gestures';
@@ -25,6 +26,7 @@ test('links open their screens from a cold start and while the app runs', async 
     expect(await heading(name!)).toBeOnTheScreen();
   }
   await receiveLink('fourmost://quadrants/NOWHERE');
+  await receiveLink(`${CONSENT_RETURN.app}?code=1&state=2`);
   await heading('Voice capture');
 
   await receiveLink('fourmost://');

@@ -7,6 +7,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { Platform } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { StackParams } from './params';
 import { isOpenTo, ROUTES } from './routes';
@@ -39,6 +40,8 @@ export function createLinks() {
     const path = link.replace(/#.*/, '');
     const state = getStateFromPath<StackParams>(path, configFor(isSignedIn));
     const target = state?.routes.at(-1)?.name;
+    // A phone also gets links that are not for a screen, such as the answer of a consent page.
+    if (target === 'NotFound' && Platform.OS !== 'web') return undefined;
     if (!target || isOpenTo(target, isSignedIn)) return state;
     // At sign-out the last address is read once more. It is not for whoever signs in next.
     if (!isSignedIn && showing !== 'account') heldPath = path;
