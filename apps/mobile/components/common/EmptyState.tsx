@@ -19,10 +19,16 @@ export function EmptyState({ icon, color, title, message, action }: EmptyStatePr
   return (
     <View style={styles.state}>
       <IconBadge icon={icon} color={color} size={72} />
-      <Text heading={2} variant="dialogTitle" centered style={styles.spaced}>
+      <Text
+        maxFontSizeMultiplier={1.5}
+        heading={2}
+        variant="dialogTitle"
+        centered
+        style={styles.spaced}
+      >
         {title}
       </Text>
-      <Text color="muted" centered>
+      <Text maxFontSizeMultiplier={1.5} color="muted" centered>
         {message}
       </Text>
       {action && <Button {...action} style={[styles.spaced, styles.action]} />}

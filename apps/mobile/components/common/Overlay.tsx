@@ -1,9 +1,10 @@
 import { motion } from '@fourmost/theme';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useCovering } from './OverlayHost';
 
 export interface OverlayProps {
@@ -15,17 +16,10 @@ export interface OverlayProps {
 /** A portal, because iOS drops a native modal that opens while another is closing. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   // A link can open another screen over this one. The overlay then waits, with what was typed in it.
-  const isShown = useIsFocused();
+  const isShown = useIsInFront();
   useCovering(isShown);
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    if (!isShown) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isShown, onClose]);
+  useAndroidBack(onClose);
 
   return (
     <Portal>

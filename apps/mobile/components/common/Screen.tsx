@@ -49,6 +49,7 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             {...fieldInSight}
+            alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
           >

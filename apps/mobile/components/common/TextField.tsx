@@ -131,6 +131,8 @@ const useStyles = themedStyles((colors) => ({
   },
   multiline: {
     minHeight: 96,
+    // Or on a phone it would grow until the caret is under the keyboard.
+    maxHeight: 220,
     paddingVertical: space.md,
     lineHeight: typography.input.lineHeight,
     textAlignVertical: 'top',

@@ -124,4 +124,4 @@ export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
   );
 }
 
-const styles = StyleSheet.create({ notes: { minHeight: 140, maxHeight: 220 } });
+const styles = StyleSheet.create({ notes: { minHeight: 140 } });

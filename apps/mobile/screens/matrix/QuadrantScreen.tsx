@@ -18,6 +18,7 @@ import { useQuadrantTasks } from '../../components/matrix/useQuadrantTasks';
 import { useTaskFilters } from '../../components/matrix/useTaskFilters';
 import { QuadrantGauge } from '../../components/tasks/QuadrantGauge';
 import { SelectableTaskRow, TaskRow } from '../../components/tasks/TaskRow';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { ScreenProps } from '../../navigation/params';
 
 function toggled(ids: ReadonlySet<string> | null, id: string) {
@@ -35,6 +36,7 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
   const toggle = useCallback((id: string) => select((ids) => toggled(ids, id)), []);
   // Only what the filter shows is acted on.
   const selected = selectedIds && shown.filter(({ id }) => selectedIds.has(id));
+  useAndroidBack(() => select(null), selected !== null);
 
   const actions = selected ? (
     <>
