@@ -2,7 +2,7 @@ import type { Suggestion } from '@fourmost/core';
 import { radius, space } from '@fourmost/theme';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { Platform, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import type { ChatEntry } from '../../store/assistant/onDevice';
 import { Button } from '../common/Button';
@@ -92,6 +92,8 @@ export function Conversation({ entries, waiting, pending, failure, children }: C
       aria-label={t('assistant.chat.conversation')}
       aria-live="polite"
       tabIndex={0}
+      // In a browser every scroll, our own too, would take the focus from the field.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

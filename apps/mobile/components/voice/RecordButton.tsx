@@ -42,6 +42,7 @@ export function RecordButton({ isRecording, onToggle, onRelease }: RecordButtonP
     <Pressable
       role="button"
       aria-label={t(isRecording ? 'voice.stop' : 'voice.hold')}
+      cancelable={false}
       pressRetentionOffset={DIAMETER}
       onPressIn={pressIn}
       onPressOut={pressOut}

@@ -3,13 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
-import type { Microphone, Recording } from '../../services/recorder/recorder';
+import type { Microphone } from '../../services/recorder/recorder';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { OutOfReach } from '../assistant/OutOfReach';
 import { FailureBanner } from '../common/FailureBanner';
 import { Text } from '../common/Text';
 import { RecordButton } from './RecordButton';
-import { LEVELS_SHOWN, RECORDING_MAX_MS, useRecording } from './useRecording';
+import {
+  LEVELS_SHOWN,
+  RECORDING_MAX_MS,
+  useRecording,
+  type RecordingHandlers,
+} from './useRecording';
 
 const BAR = { width: 4, tallest: 56 };
 
@@ -18,16 +23,15 @@ function clockText(ms: number) {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-interface RecordPanelProps {
+interface RecordPanelProps extends RecordingHandlers {
   microphone: Microphone;
-  onRecorded(recording: Recording): void;
 }
 
-export function RecordPanel({ microphone: { useRecorder }, onRecorded }: RecordPanelProps) {
+export function RecordPanel({ microphone: { useRecorder }, ...handlers }: RecordPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const canReach = useAppSelector(selectCanReachAi);
-  const recording = useRecording(useRecorder(), onRecorded);
+  const recording = useRecording(useRecorder(), handlers);
   const { isRecording, elapsedMs, levels } = recording;
   // A sentence that has been begun may be finished, and is then kept for a retry.
   if (!canReach && !isRecording) return <OutOfReach fillsScreen />;

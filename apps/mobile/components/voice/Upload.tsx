@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { AiFailure } from '../assistant/AiFailure';
 import { OutOfReach } from '../assistant/OutOfReach';
-import { Button } from '../common/Button';
+import { Button, ButtonRow } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import type { VoiceCapture } from './useVoiceCapture';
@@ -23,11 +23,16 @@ export function Upload({
       title={t('voice.title')}
       width="form"
       footer={
-        <Button
-          variant="outline"
-          label={t(isBusy ? 'common.cancel' : 'common.discard')}
-          onPress={startOver}
-        />
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t(isBusy ? 'common.cancel' : 'common.discard')}
+            onPress={startOver}
+          />
+          {canReach && !isBusy && (
+            <Button label={t(failure ? 'common.retry' : 'assistant.chat.send')} onPress={retry} />
+          )}
+        </ButtonRow>
       }
     >
       <EmptyState
@@ -35,7 +40,7 @@ export function Upload({
         title={t(`voice.${state}.title`)}
         message={t(`voice.${state}.message`)}
       />
-      {canReach ? <AiFailure failure={failure} onRetry={retry} /> : <OutOfReach />}
+      {canReach ? <AiFailure failure={failure} /> : <OutOfReach />}
     </Screen>
   );
 }

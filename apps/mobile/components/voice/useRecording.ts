@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import type { Recorder, Recording } from '../../services/recorder/recorder';
 
@@ -8,7 +10,14 @@ const TICK_MS = 80;
 
 const SILENT = { elapsedMs: 0, levels: [] as number[] };
 
-export function useRecording(recorder: Recorder, onRecorded: (recording: Recording) => void) {
+export interface RecordingHandlers {
+  onRecorded(recording: Recording): void;
+  /** The screen went out of sight. The user never chose to send this one. */
+  onInterrupted(recording: Recording): void;
+}
+
+export function useRecording(recorder: Recorder, { onRecorded, onInterrupted }: RecordingHandlers) {
+  const navigation = useNavigation();
   const { haptics } = useServices();
   const [startedAt, setStartedAt] = useState<number | null>(null);
   const [meter, setMeter] = useState(SILENT);
@@ -28,26 +37,39 @@ export function useRecording(recorder: Recorder, onRecorded: (recording: Recordi
     starting.current.catch(fail);
   }
 
-  async function stop() {
+  async function end(handOver: (recording: Recording) => void) {
     const started = starting.current;
     if (!started) return;
     starting.current = null;
-    await started.then(recorder.stop).then(onRecorded, fail);
+    await started.then(recorder.stop).then(handOver, fail);
     setStartedAt(null);
     setMeter(SILENT);
   }
 
+  const stop = () => end(onRecorded);
   const tick = useEffectEvent((elapsedMs: number) => {
     const level = recorder.level();
     setMeter(({ levels }) => ({ elapsedMs, levels: [...levels, level].slice(-LEVELS_SHOWN) }));
     if (elapsedMs >= RECORDING_MAX_MS) void stop();
   });
 
+  const interrupt = useEffectEvent(() => end(onInterrupted));
+
   useEffect(() => {
     if (startedAt === null) return;
     const timer = setInterval(() => tick(Date.now() - startedAt), TICK_MS);
-    return () => clearInterval(timer);
-  }, [startedAt]);
+    // The microphone is never open while this screen is out of sight.
+    const leaves = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && interrupt(),
+    );
+    const stopWatchingFocus = navigation.addListener('blur', () => interrupt());
+    return () => {
+      clearInterval(timer);
+      leaves.remove();
+      stopWatchingFocus();
+    };
+  }, [navigation, startedAt]);
 
   return {
     ...meter,

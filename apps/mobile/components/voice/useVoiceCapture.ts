@@ -41,9 +41,11 @@ export function useVoiceCapture(transcriber: Provider | null) {
     );
   }
 
+  const keep = (recording: Recording) => goTo({ stage: 'recorded', recording });
+
   function send(recording: Recording) {
     if (!transcriber) return;
-    goTo({ stage: 'recorded', recording });
+    keep(recording);
     void call.run(
       (signal) => transcribe(transcriber, recording, locale, signal),
       (heard) => (heard ? propose(heard) : goTo({ stage: 'ready', wasSilent: true })),
@@ -58,6 +60,7 @@ export function useVoiceCapture(transcriber: Provider | null) {
     suggestions,
     isBusy: call.isBusy,
     failure: call.failure,
+    keep,
     send,
     propose,
     retry: () => held && send(held),

@@ -35,7 +35,11 @@ function Voice() {
   function content() {
     if (access === 'denied') return <MicrophoneDenied onRetry={askAgain} />;
     if (setup && !hasKey) return <NoKey fillsScreen />;
-    return access ? <RecordPanel microphone={access} onRecorded={capture.send} /> : <Skeleton />;
+    return access ? (
+      <RecordPanel microphone={access} onRecorded={capture.send} onInterrupted={capture.keep} />
+    ) : (
+      <Skeleton />
+    );
   }
 
   const typeInstead = canReach && (

@@ -36,7 +36,7 @@ export const contentReply = z.object({
 
 const step = z.object({
   type: z.string(),
-  content: z.array(z.object({ type: z.string(), text: z.string().optional() })).catch([]),
+  content: z.array(z.object({ type: z.string(), text: z.string().optional() })).default([]),
 });
 
 export const interactionReply = z.object({ status: z.string(), steps: z.array(step).default([]) });

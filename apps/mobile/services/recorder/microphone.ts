@@ -45,7 +45,12 @@ function useRecorder(): Recorder {
         // Only stopping lets go of a microphone that has been prepared.
         if (!isMounted.current) await abandon(recorder);
       },
-      stop: () => stop(recorder),
+      async stop() {
+        const recording = await stop(recorder);
+        if (isMounted.current) return recording;
+        recording.discard();
+        throw new Error('The screen was left while the recording ended.');
+      },
       level() {
         const { metering = SILENCE_DB } = recorder.getStatus();
         return Math.min(1, Math.max(0, 1 - metering / SILENCE_DB));

@@ -17,7 +17,7 @@ const DATE_OR_TIME = anyOf(
   /(?:19|20)\d\d[-/](?:0\d|1[0-2])[-/][0-3]\d/,
   /[0-3]?\d[./][0-3]?\d[./](?:19|20)\d\d/,
   /[0-3]?\d\.[01]?\d\./,
-  /(?:19|20)\d\d ?[-–/] ?20\d\d/,
+  /(?<![\d)]\s)(?:19|20)\d\d ?[-–/] ?20\d\d/,
   /[0-2]?\d[.:][0-5]\d ?[-–] ?[0-2]?\d[.:][0-5]\d/,
   /[0-2]?\d:[0-5]\d/,
 );
@@ -25,7 +25,7 @@ const FIGURE = /[1-9](?:\d{0,2}(?:[\s.,]\d{3}){1,3}|\d{0,8})(?:[.,]\d\d)?/.sourc
 const CURRENCY = /(?:[€$£]|\b(?:eur|euro[as]?|usd|gbp|sek|kr|kronor|chf)\b)/.source;
 /** Runs of digits that are plainly something else. Its one group makes `split` keep them. */
 const NOT_A_PHONE = new RegExp(
-  `((?<![\\d+]|\\d[-./])(?:${DATE_OR_TIME})(?![./]?\\d)` +
+  `((?<![\\d+]|\\d[-./])(?:${DATE_OR_TIME})(?:-(?:${DATE_OR_TIME}))?(?![./]?\\d)` +
     `|(?<![\\d+]|[\\d)][-./\\s])${FIGURE}\\s?${CURRENCY}` +
     `|(?<!\\d\\s?)${CURRENCY}\\s?${FIGURE}(?![-./\\s]?\\d))`,
   'i',
