@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 import { useColors } from '../../hooks/useTheme';
-import { spaceKeyProps } from './spaceKeyProps';
+import { keyPressProps } from './keyPressProps';
 
 export interface TouchableProps extends Omit<
   TouchableRippleProps,
@@ -26,7 +26,7 @@ export function Touchable({ label, role = 'button', onPress, children, ...rest }
       aria-label={label}
       rippleColor={tint(colors.text, 0.1)}
       onPress={() => onPress()}
-      {...(role !== 'button' && spaceKeyProps(onPress))}
+      {...keyPressProps(role, onPress)}
       {...rest}
     >
       <>{children}</>
