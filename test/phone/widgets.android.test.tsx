@@ -13,17 +13,20 @@ const { textsOf, linkOf, viewsOf, wake } = launcher;
 // Jest's phone has its text at twice the size.
 jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
 
+let phone: Awaited<ReturnType<typeof createPhone>>;
+// Or the sign-out that ends a test would redraw the widgets during the next.
+afterEach(() => void (phone && (phone.services.widgets = null)));
+
 async function launchWithWidgets() {
   const offer = taskIn('DO_NOW', 'Send the offer', { notes: 'New prices', dueDate: '2031-01-15' });
-  const phone = await createPhone({ pro: true, intents: [offer, ...tasksIn('PLAN', 2)] });
+  phone = await createPhone({ pro: true, intents: [offer, ...tasksIn('PLAN', 2)] });
   phone.services.widgets = createWidgets(phone.services.storage);
   await phone.launch();
   await waitFor(() => expect(textsOf('Matrix')).toContain('2/10'));
-  return phone;
 }
 
 test('acceptance check 10: offline, with the app gone, a widget shows the last counts and when they were saved', async () => {
-  const phone = await launchWithWidgets();
+  await launchWithWidgets();
   await phone.setOnline(false);
   await tap('Complete, PLAN 1');
   await waitFor(() => expect(textsOf('Matrix')).toContain('1/10'));
@@ -50,7 +53,7 @@ test('acceptance check 10: offline, with the app gone, a widget shows the last c
 });
 
 test('each link of a widget opens what it names, until Pro lapses', async () => {
-  const phone = await launchWithWidgets();
+  await launchWithWidgets();
   await receiveLink(linkOf('Tasks', 'Send the offer'));
   await screen.findByText('New prices');
   for (const name of ['Do Now', 'Plan', 'Delegate', 'Later']) {

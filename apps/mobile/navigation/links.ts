@@ -6,9 +6,10 @@ import {
   type InitialState,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { addEventListener, createURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { forgetLink } from './forgetLink';
 import type { StackParams } from './params';
 import { isOpenTo, ROUTES } from './routes';
 import { TABS } from './tabs';
@@ -79,7 +80,7 @@ export function createLinks() {
       subscribe() {
         const subscription = addEventListener('url', ({ url }) => {
           open(url.replace(BEFORE_PATH, ''), isSignedIn);
-          if (isSignedIn) clearInitialURL();
+          if (isSignedIn) forgetLink();
         });
         return () => subscription.remove();
       },
@@ -95,8 +96,7 @@ export function createLinks() {
       showing = isSignedIn ? 'account' : 'signIn';
       if (!isSignedIn) return;
       heldPath = null;
-      // Android keeps the last link for as long as the process lives, and would open it again.
-      clearInitialURL();
+      forgetLink();
     },
   };
 }
