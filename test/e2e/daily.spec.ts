@@ -86,12 +86,7 @@ test.describe('by touch', () => {
     const more = page.getByRole('button', { name: /more, Plan/ });
     await expect(more).toBeVisible();
     const middle = await centreOf(quadrant(page, 'Plan'));
-    await screen.send('Input.synthesizeScrollGesture', {
-      ...middle,
-      yDistance: -200,
-      gestureSourceType: 'touch',
-      speed: 2000,
-    });
+    await Promise.all([touch('touchStart', middle), slide(middle, -220)]);
     await expect(more).toHaveCount(0);
     await expect(button(page, 'Plan 9/10')).toBeVisible();
   });
