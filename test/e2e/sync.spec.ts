@@ -101,7 +101,7 @@ test('12 unsent edits outlast a cancelled sign-out, a 401 and another user', asy
   openApp,
 }) => {
   const account = await openApp({ intents: tasksIn('DELEGATE', 12) });
-  const open = quadrant(page, 'Delegate').getByRole('checkbox');
+  const open = quadrant(page, 'Delegate').getByRole('button', { name: 'Complete,' });
   await expect(open).toHaveCount(12);
   await setOffline(page, true);
   for (let left = 11; left >= 0; left--) {
@@ -179,7 +179,8 @@ test('a mailed link signs in beside the sign-in page, and signing out reaches ev
   context,
   server,
 }) => {
-  const { email } = await server.createAccount();
+  const { email, user } = await server.createAccount();
+  await server.apply({ user }, tasksIn('PLAN', 1));
   await page.goto('/sign-in');
   await server.request('POST', '/auth/link', { body: { email } });
   const fromMail = await context.newPage();
@@ -197,7 +198,10 @@ test('the lock is taken from a tab that does not answer', async ({ page, context
   await openApp();
   await page.goto('/health');
   await page.evaluate(
-    () => void navigator.locks.request('fourmost-active-tab', () => new Promise(() => {})),
+    () =>
+      void navigator.locks
+        .request('fourmost-active-tab', () => new Promise(() => {}))
+        .catch(() => {}),
   );
   const second = await context.newPage();
   await second.goto('/');

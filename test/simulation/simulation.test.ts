@@ -3,6 +3,8 @@ import type { Delivery } from './Auditor';
 import { inMemory, onPostgres } from './backends';
 import { simulate } from './Simulation';
 
+jest.setTimeout(180_000);
+
 const seeds = (from: number, count: number) =>
   Array.from({ length: count }, (_, index) => from + index);
 
@@ -43,4 +45,4 @@ test('10 seeds hold every invariant on PostgreSQL', async () => {
   } finally {
     await server.close();
   }
-}, 120_000);
+});

@@ -1,5 +1,6 @@
-import type { SignedIn, SyncReply } from '@fourmost/core';
-import { createSyncEngine } from '@fourmost/sync';
+import { Refusal, type SignedIn, type SyncReply } from '@fourmost/core';
+import { createSyncEngine, type Transport } from '@fourmost/sync';
+import { Unreachable, type Api } from '../services/api/api';
 import { savedSignIn } from '../services/auth/savedSignIn';
 import { clear, scope, userScope } from '../services/storage/scope';
 import { keepingOtherTabsText, withRemovals } from './handOver';
@@ -20,6 +21,18 @@ export const adoptToken =
     );
   };
 
+/**
+ * A 401 for the present token closes the account before the engine hears of it. Any other was for
+ * a token that a password change has replaced, and must not end syncing.
+ */
+const transportOver =
+  (api: Api): Transport =>
+  (data) =>
+    api.request<SyncReply>({ method: 'POST', url: '/sync', data }).catch((thrown: unknown) => {
+      const isStale = thrown instanceof Refusal && thrown.error.code === 'UNAUTHENTICATED';
+      throw isStale ? new Unreachable() : thrown;
+    });
+
 const startEngine =
   ({ token, user }: SignedIn, seenWhenLeft?: number): AppThunk<Promise<void>> =>
   async (dispatch, getState, runtime) => {
@@ -29,7 +42,7 @@ const startEngine =
       user,
       newId,
       storage: scope(userScope(storage, user.id), 'sync'),
-      transport: (data) => api.request<SyncReply>({ method: 'POST', url: '/sync', data }),
+      transport: transportOver(api),
       listener: {
         onRecords(changes, user) {
           const isStale = state.records.user && getState().records === state.records;

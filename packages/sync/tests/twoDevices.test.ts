@@ -101,6 +101,24 @@ test('text that arrives while a form is open is kept when the form saves', async
   expect([a.get(note.id).body, ...otherVersions(a)]).toEqual(['From the form', 'From the laptop']);
 });
 
+test('text that a queued edit hides does not count as seen', async () => {
+  const [a, b] = await world.offlinePair(note);
+  const mend = world.breakNetwork(async (request) => {
+    mend();
+    a.save(rewriting('Typed during the request'));
+    a.isOnline = false;
+    await world.time.pass(1000);
+    b.save(rewriting('Hidden on A'));
+    await b.sync();
+    return world.server.sync(request);
+  });
+  await a.sync();
+  expect(a.get(note.id).body).toBe('Typed during the request');
+  a.save(rewriting('Typed afterwards'));
+  await a.sync();
+  expect(otherVersions(a)).toContain('Hidden on A');
+});
+
 test('a save that has seen nothing keeps even the text of its own device', async () => {
   const a = await world.device([note]);
   a.save(rewriting('Second draft'), SEEN_NOTHING);

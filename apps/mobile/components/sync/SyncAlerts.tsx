@@ -24,13 +24,15 @@ export function SyncAlerts() {
   const action = { label: t('common.show'), onPress: () => navigation.navigate('Sync') };
 
   const announceFailures = useEffectEvent(async (fresh: FailedSave[]) => {
-    const count = fresh.filter(({ error }) => !error.details?.full).length;
-    if (count > 0) notify({ message: t('sync.failed.count', { count }), action });
+    let count = fresh.length;
     for (const failure of fresh) {
       const full = failure.error.details?.full;
+      if (!full) continue;
       // One Cancel ends the questions. The rest wait on the Sync screen.
-      if (full && !(await offerLater(failure, full))) return;
+      if (!(await offerLater(failure, full))) break;
+      count -= 1;
     }
+    if (count > 0) notify({ message: t('sync.failed.count', { count }), action });
   });
   const announceStorage = useEffectEvent(() =>
     notify({ message: t('sync.storage.title'), action }),

@@ -19,10 +19,15 @@ export function useFailureActions() {
   function retry(failure: FailedSave, revised?: Save) {
     const outcome = dispatch(withEngine((engine) => engine.retry(failure.id, revised)));
     if (outcome && !outcome.ok) feedback.notify({ message: errorText(t, outcome.error) });
+    return outcome?.ok;
   }
 
-  const saveToLater = (failure: FailedSave, full: FullQuadrant) =>
-    retry(failure, redirectedToLater(failure, full.quadrant));
+  function saveToLater(failure: FailedSave, full: FullQuadrant) {
+    if (!retry(failure, redirectedToLater(failure, full.quadrant))) return;
+    const title = describeFailure(failure, getState()).name;
+    const quadrant = t('common.quadrants.LATER');
+    feedback.notify({ message: t('tasks.notices.placed', { title, quadrant }) });
+  }
 
   /** Resolves with whether the user took the offer. If not, the failure stays. */
   async function offerLater(failure: FailedSave, full: FullQuadrant) {

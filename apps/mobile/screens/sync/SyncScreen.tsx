@@ -19,19 +19,21 @@ import { withEngine } from '../../store/engine';
 function useSummary() {
   const { t } = useTranslation();
   const { state, ...summary } = useSyncState();
-  if (!useAppSelector(({ sync }) => sync.storageFailed)) return summary;
+  const isAllWell = state === 'synced';
+  if (!useAppSelector(({ sync }) => sync.storageFailed)) return { ...summary, isAllWell };
   return {
+    isAllWell: false,
     icon: HardDrive,
     color: 'danger',
     title: t('sync.storage.title'),
-    message: `${t('sync.storage.message')}\n\n${state === 'synced' ? summary.message : summary.title}`,
+    message: `${t('sync.storage.message')}\n\n${isAllWell ? summary.message : summary.title}`,
   } as const;
 }
 
 export default function SyncScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const summary = useSummary();
+  const { isAllWell, ...summary } = useSummary();
   const failures = useAppSelector(({ sync }) => sync.failures);
   const [busy, whileBusy] = useTransition();
   // A task that could not be reopened is still among the finished, and its title with it.
@@ -55,13 +57,15 @@ export default function SyncScreen() {
         headingOf={() => t('sync.failed.heading')}
         renderRow={(failure) => <FailedEdit key={failure.id} failure={failure} />}
         ListHeaderComponent={
-          <RowCard style={styles.summary}>
-            <ListRow
-              leading={<IconBadge icon={summary.icon} color={summary.color} />}
-              title={summary.title}
-              subtitle={summary.message}
-            />
-          </RowCard>
+          isAllWell ? null : (
+            <RowCard style={styles.summary}>
+              <ListRow
+                leading={<IconBadge icon={summary.icon} color={summary.color} />}
+                title={summary.title}
+                subtitle={summary.message}
+              />
+            </RowCard>
+          )
         }
       />
     </Screen>

@@ -88,6 +88,13 @@ test('the saves of one editor that lose to one write leave one copy, the last', 
   expect(account.copiesOf(task)).toEqual(['Older']);
 });
 
+test('using another version, and losing, does not overwrite the copy of what was typed', () => {
+  account.apply([change(task, { notes: 'Newer' })], offline('A', 1));
+  account.apply([change(task, { notes: 'Typed' })], offline('B', 9));
+  account.apply([change(task, { notes: 'Used' })], { ...offline('B', 8), seen: SEEN_NOTHING });
+  expect(account.copiesOf(task)).toEqual(['Typed', 'Used']);
+});
+
 test('neither the same text nor an empty one is kept as a copy', () => {
   account.apply([change(task, { notes: 'Same' })], offline('A', 1));
   account.apply([change(task, { notes: 'Same' }), change(task, { notes: '' })], offline('B', 9));
