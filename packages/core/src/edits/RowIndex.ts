@@ -1,28 +1,29 @@
 import { perQuadrant, type LimitedQuadrant } from '../matrix/quadrants';
 import { valuesOf, type Entity, type ItemEntity } from '../schemas/entities';
 import { linksIn } from './links';
-import { placeOf, rowKey, type Row, type RowSource } from './rows';
+import { placeOf, type Row, type RowSource } from './rows';
 
 const linksOf = ({ entity, record }: Row) => (record ? linksIn(entity, valuesOf(record)) : []);
 
 /** Rows in memory, indexed so that nothing an edit asks of them takes a scan. */
 export class RowIndex implements RowSource {
-  private readonly byKey = new Map<string, Row>();
+  // By entity and then id: a joined key would be built and hashed anew at every read.
+  private readonly byId: Partial<Record<Entity, Map<string, Row>>> = {};
   private readonly byTarget = new Map<string, Set<Row>>();
   private readonly open = perQuadrant(() => 0);
 
+  /** Entity by entity, both in the order first put. An Undo relies on parents coming first. */
   get rows() {
-    return [...this.byKey.values()];
+    return Object.values(this.byId).flatMap((rows) => [...rows.values()]);
   }
 
   get(entity: Entity, id: string) {
-    return this.byKey.get(rowKey(entity, id));
+    return this.byId[entity]?.get(id);
   }
 
   put(row: Row) {
-    const key = rowKey(row.entity, row.id);
-    this.unindex(this.byKey.get(key));
-    this.byKey.set(key, row);
+    this.unindex(this.get(row.entity, row.id));
+    (this.byId[row.entity] ??= new Map()).set(row.id, row);
     const place = placeOf(row);
     if (place) this.open[place] += 1;
     for (const { targetId } of linksOf(row)) {
@@ -33,7 +34,7 @@ export class RowIndex implements RowSource {
   /** Forgets a row without leaving a tombstone. */
   remove(entity: Entity, id: string) {
     this.unindex(this.get(entity, id));
-    this.byKey.delete(rowKey(entity, id));
+    this.byId[entity]?.delete(id);
   }
 
   linking(entity: ItemEntity, field: string, targetId: string) {
