@@ -31,16 +31,24 @@ const CHECKS = [
 ] as const;
 
 for (const { provider, subject, sender, link } of CHECKS) {
-  test(`acceptance check 9: "Make task" on a mail from ${provider} sets the title and the source`, async ({ page, server, openApp, openDevice }) => {
+  test(`acceptance check 9: "Make task" on a mail from ${provider} sets the title and the source`, async ({
+    page,
+    server,
+    openApp,
+    openDevice,
+  }) => {
     const account = await openApp({ ...INBOX, sample: true });
     await connect(page, provider);
     await button(page, `Make task, ${subject}`).click();
     await expect(field(page, 'Title')).toHaveValue(subject);
+    await expect(page.getByRole('button', { name: 'Made from a mail' })).toBeVisible();
     await button(page, 'Save').click();
-    await expect.poll(() => savedTask(server, account, subject)).toMatchObject({
-      sourceRef: expect.stringMatching(link),
-      contactId: seedId('contact', sender),
-    });
+    await expect
+      .poll(() => savedTask(server, account, subject))
+      .toMatchObject({
+        sourceRef: expect.stringMatching(link),
+        contactId: seedId('contact', sender),
+      });
 
     // A second try opens the task that exists.
     const { id } = await savedTask(server, account, subject);
@@ -49,13 +57,18 @@ for (const { provider, subject, sender, link } of CHECKS) {
 
     // The link works where no account is connected. It is caught before it leaves the browser.
     const other = await openDevice(account, `/tasks/${id}`);
-    await other.evaluate(() => void (window.open = (url) => ((document.body.dataset.opened = String(url)), null)));
+    await other.evaluate(
+      () => void (window.open = (url) => ((document.body.dataset.opened = String(url)), null)),
+    );
     await other.getByRole('button', { name: 'Made from a mail' }).click();
     await expect(other.locator('body')).toHaveAttribute('data-opened', link);
   });
 }
 
-test('a cancelled sign-in, a need for approval and an unticked scope are each explained', async ({ page, openApp }) => {
+test('a cancelled sign-in, a need for approval and an unticked scope are each explained', async ({
+  page,
+  openApp,
+}) => {
   await openApp(INBOX);
   await connect(page, 'Google', { press: 'Cancel' });
   await expect(page.getByText('Sign-in was cancelled. Nothing was connected.')).toBeVisible();
@@ -71,7 +84,33 @@ test('a cancelled sign-in, a need for approval and an unticked scope are each ex
   await expect(item(page, 'Workshop dates')).toBeVisible();
 });
 
-test('two accounts share a list through failure, airplane mode, expiry and disconnecting', async ({ page, server, openApp }) => {
+test('a closed window cancels, and one that the provider cuts off still connects', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp(INBOX);
+  await button(page, 'Connect account').click();
+  const opening = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Microsoft, ' }).click();
+  const popup = await opening;
+  await popup.getByLabel('Account').waitFor();
+  await popup.close();
+  await expect(page.getByText('Sign-in was cancelled. If Microsoft asked')).toBeVisible();
+
+  // Playwright makes every page believe that it has the focus.
+  await page.evaluate(() => void (document.hasFocus = () => false));
+  const { MICROSOFT } = server.mailProvider;
+  MICROSOFT.openerPolicy = 'same-origin';
+  await connect(page, 'Microsoft').finally(() => (MICROSOFT.openerPolicy = 'unsafe-none'));
+  await expect(item(page, 'Offer walkthrough')).toBeVisible();
+});
+
+test('two accounts share a list through failure, airplane mode, expiry and disconnecting', async ({
+  page,
+  server,
+  openApp,
+}) => {
   const account = await openApp(INBOX);
   const { email } = account;
   const google = server.mailProvider.GOOGLE.of(email);
@@ -114,14 +153,21 @@ test('two accounts share a list through failure, airplane mode, expiry and disco
   await expect(item(page, 'Webshop check-in')).toBeHidden();
 });
 
-test('odd subjects make valid tasks, and an all-day event keeps its day around the world', async ({ page, server, openApp }) => {
+test('odd subjects make valid tasks, and an all-day event keeps its day around the world', async ({
+  page,
+  server,
+  openApp,
+}) => {
   const thursday = addDays(mondayOf(dayOf(Date.now())), 3);
   await page.clock.install({ time: `${thursday}T09:00:00Z` });
   const account = await openApp(INBOX);
   const long = 'Minutes of the meeting, '.repeat(13).slice(0, 299) + '!';
   const mail = { from: ['Aino Virta', 'aino@virtatilit.example'], receivedAt: new Date() };
   Object.assign(server.mailProvider.MICROSOFT.of(account.email), {
-    mails: [{ ...mail, id: 'empty' }, { ...mail, id: 'long', subject: long }],
+    mails: [
+      { ...mail, id: 'empty' },
+      { ...mail, id: 'long', subject: long },
+    ],
     events: [{ title: 'Trade fair', start: thursday, end: addDays(thursday, 1) }],
   });
   await connect(page, 'Microsoft', account);
@@ -130,7 +176,9 @@ test('odd subjects make valid tasks, and an all-day event keeps its day around t
   await button(page, 'Save').click();
   await button(page, `Make task, ${long}`).click();
   await button(page, 'Save').click();
-  await expect.poll(() => savedTask(server, account, `${long.slice(0, 199)}…`)).toMatchObject({ notes: long });
+  await expect
+    .poll(() => savedTask(server, account, `${long.slice(0, 199)}…`))
+    .toMatchObject({ notes: long });
   expect(await savedTask(server, account, 'Mail from Aino Virta')).toBeDefined();
 
   const browser = await page.context().newCDPSession(page);
@@ -145,7 +193,9 @@ test('odd subjects make valid tasks, and an all-day event keeps its day around t
   await expect(page.getByRole('heading', { name: 'Later this week' })).toBeVisible();
   await button(page, 'Make task, Trade fair').click();
   await button(page, 'Save').click();
-  await expect.poll(() => savedTask(server, account, 'Trade fair')).toMatchObject({ dueDate: thursday });
+  await expect
+    .poll(() => savedTask(server, account, 'Trade fair'))
+    .toMatchObject({ dueDate: thursday });
 });
 
 test('the Pro test login arrives with a mailbox', async ({ page, server }) => {

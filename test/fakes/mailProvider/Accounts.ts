@@ -26,6 +26,8 @@ export interface FakeGrant {
 
 /** One provider's accounts. Any address has one, which starts with the sample items. */
 export class Accounts {
+  /** With `same-origin`, the consent page cuts its window off from the app's. */
+  openerPolicy = 'unsafe-none';
   private readonly mailboxes = new Map<string, FakeMailbox>();
 
   constructor(readonly provider: MailProvider) {}

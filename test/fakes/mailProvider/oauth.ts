@@ -52,6 +52,7 @@ export function oauthRoutes(accounts: Accounts, dialect: Dialect) {
         query.code_challenge_method === 'S256' &&
         scopes.every((scope) => dialect.scopes.includes(scope));
       if (!isValid) return void response.status(400).send('Error 400: invalid_request');
+      response.set('Cross-Origin-Opener-Policy', accounts.openerPolicy);
       response.send(consentPage(provider, query.login_hint ?? SAMPLE_ACCOUNTS[provider], scopes));
     })
     .post(dialect.consentPath, ({ query, body }, response) => {

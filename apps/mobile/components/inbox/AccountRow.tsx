@@ -3,10 +3,12 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { Connection } from '../../services/inbox/connection';
 import { openMailboxes } from '../../store/mailboxes';
 import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { permissionsPageOf, PROVIDER_NAMES } from './providers';
@@ -15,6 +17,7 @@ export function AccountRow({ connection }: { connection: Connection }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { confirm, notify } = useFeedback();
+  const { isCramped } = useLayout();
   const { provider, accountEmail: account, state } = connection;
 
   async function disconnect() {
@@ -37,16 +40,26 @@ export function AccountRow({ connection }: { connection: Connection }) {
     });
   }
 
+  const subtitle = `${PROVIDER_NAMES[provider]} · ${t(`inbox.states.${state}`)}`;
+  const label = t('inbox.disconnect.action');
+  if (isCramped) {
+    return (
+      <>
+        <ListRow title={account} subtitle={subtitle} />
+        <Button variant="text" label={label} about={account} onPress={disconnect} />
+      </>
+    );
+  }
   return (
     <ListRow
       leading={<Avatar name={PROVIDER_NAMES[provider]} />}
       title={account}
-      subtitle={`${PROVIDER_NAMES[provider]} · ${t(`inbox.states.${state}`)}`}
+      subtitle={subtitle}
       trailing={
         <IconButton
           icon={Trash}
           color="danger"
-          label={`${t('inbox.disconnect.action')}, ${account}`}
+          label={`${label}, ${account}`}
           onPress={disconnect}
         />
       }

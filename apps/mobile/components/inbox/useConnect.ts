@@ -47,7 +47,8 @@ export function useConnect() {
       if (!mailboxes) return;
       const { accountEmail } = await mailboxes.add(consent);
       notify({ message: t('inbox.connected', { account: accountEmail }) });
-      await inbox.deviceCalendar?.askAccess();
+      // Whatever the answer, the provider can still give the events.
+      await inbox.deviceCalendar?.askAccess().catch(() => undefined);
       void mailboxes.refresh();
     } catch (thrown) {
       explain(problemOf(thrown), provider);

@@ -10,10 +10,12 @@ import { NoAccounts } from '../../components/inbox/NoAccounts';
 import { useConnections } from '../../components/inbox/useConnections';
 import { useRefresh } from '../../components/inbox/useRefresh';
 import { ProGate } from '../../components/pro/ProGate';
+import { useLayout } from '../../hooks/useLayout';
 
 function Inbox() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCramped } = useLayout();
   const connections = useConnections();
   const { isRefreshing, refresh } = useRefresh();
 
@@ -32,11 +34,13 @@ function Inbox() {
             label={t('inbox.refresh')}
             onPress={refresh}
           />
-          <IconButton
-            icon={UserRoundCog}
-            label={t('inbox.accounts')}
-            onPress={() => navigation.navigate('ConnectedAccounts')}
-          />
+          {!isCramped && (
+            <IconButton
+              icon={UserRoundCog}
+              label={t('inbox.accounts')}
+              onPress={() => navigation.navigate('ConnectedAccounts')}
+            />
+          )}
         </>
       }
     >

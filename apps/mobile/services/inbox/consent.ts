@@ -16,7 +16,7 @@ import type { Relay } from './relay';
 export async function promptForConsent(
   relay: Relay,
   wanted: ConsentRequest,
-  { returnTo, windowName }: ConsentWindow,
+  { returnTo, windowName, lateAnswer }: ConsentWindow,
 ): Promise<ExchangeRequest> {
   const redirectUri =
     returnTo === 'app' ? CONSENT_RETURN.app : makeRedirectUri({ path: CONSENT_RETURN.web });
@@ -25,7 +25,9 @@ export async function promptForConsent(
   const { url, state } = await relay.authorize({ ...wanted, returnTo, codeChallenge });
   request.state = state;
 
-  const result = await request.promptAsync({}, { url, windowName });
+  const prompted = await request.promptAsync({}, { url, windowName });
+  const lateUrl = prompted.type === 'dismiss' && (await lateAnswer?.());
+  const result = lateUrl ? request.parseReturnUrl(lateUrl) : prompted;
   if (!('params' in result)) throw providerRefusal('cancelled');
   const { code, error } = result.params;
   if (result.type === 'error' || !code || !request.codeVerifier) {
@@ -35,4 +37,4 @@ export async function promptForConsent(
 }
 
 /** False if no window is waiting for one. */
-export const handAnswerBack = () => maybeCompleteAuthSession().type === 'success';
+export const answerOpener = () => maybeCompleteAuthSession().type === 'success';

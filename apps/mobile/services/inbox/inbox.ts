@@ -14,8 +14,13 @@ export type ConsentRequest = Pick<AuthorizeRequest, 'provider' | 'loginHint'>;
 /** Where the provider's consent page shows, and how its answer comes back. */
 export interface ConsentWindow extends Pick<AuthorizeRequest, 'returnTo'> {
   windowName?: string;
-  bringForward(): void;
-  close(): void;
+  /**
+   * A provider's opener policy can cut the window off, so that it looks closed while it is in use.
+   * This waits for the address that it comes back with. Null if the user returns without one.
+   */
+  lateAnswer?(): Promise<string | null>;
+  bringForward?(): void;
+  close?(): void;
 }
 
 /** `blocked` can be changed only in the phone's settings. */
@@ -43,7 +48,7 @@ export function createInbox(api: Api): Inbox {
     relay,
     deviceCalendar,
     async askConsent(request) {
-      asking?.bringForward();
+      asking?.bringForward?.();
       if (asking) return 'alreadyAsking';
       const consentWindow = (asking = reserveConsentWindow());
       if (!consentWindow) return 'windowBlocked';
@@ -51,7 +56,7 @@ export function createInbox(api: Api): Inbox {
         return await (await import('./consent')).promptForConsent(relay, request, consentWindow);
       } finally {
         asking = null;
-        consentWindow.close();
+        consentWindow.close?.();
       }
     },
   };
