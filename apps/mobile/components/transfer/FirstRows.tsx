@@ -22,7 +22,7 @@ function TaskSample({ task }: { task: Task }) {
         )
       }
       title={task.title}
-      value={task.dueDate && dates.long(task.dueDate)}
+      subtitle={task.dueDate && dates.long(task.dueDate)}
     />
   );
 }

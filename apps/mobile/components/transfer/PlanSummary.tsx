@@ -1,6 +1,6 @@
 import { QUADRANTS, limitOf } from '@fourmost/core';
 import type { ImportPlan } from '@fourmost/core/import';
-import { space } from '@fourmost/theme';
+import { radius, space } from '@fourmost/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -31,9 +31,10 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
               key={quadrant}
               role="group"
               aria-label={t(`common.quadrants.${quadrant}`)}
-              style={isCramped ? styles.whole : styles.half}
+              style={[styles.tile, isCramped ? styles.whole : styles.half]}
             >
               <QuadrantGauge
+                isHead
                 quadrant={quadrant}
                 title={t(`common.quadrants.${quadrant}`)}
                 caption={t('transfer.preview.new', { count: open[quadrant] })}
@@ -46,7 +47,7 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
       )}
       {remarks.length > 0 && (
         <Text variant="caption" color="muted">
-          {remarks.join(' ')}
+          {remarks.join('\n')}
         </Text>
       )}
       <FirstRows intents={plan.intents} />
@@ -56,6 +57,7 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexGrow: 1, flexBasis: '45%', minWidth: 170 },
+  tile: { overflow: 'hidden', borderRadius: radius.card },
+  half: { flexGrow: 1, flexBasis: '45%', minWidth: 160 },
   whole: { width: '100%' },
 });

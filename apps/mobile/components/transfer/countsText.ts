@@ -15,5 +15,7 @@ const COUNTED: readonly ItemEntity[] = [
 /** "300 tasks, 4 projects, 80 contacts" */
 export const countsText = (t: TFunction, countOf: (entity: ItemEntity) => number) =>
   COUNTED.filter(countOf)
-    .map((entity) => t(`transfer.counts.${entity}`, { count: countOf(entity) }))
+    .map((entity) =>
+      t(`transfer.counts.${entity}`, { count: countOf(entity) }).replace(' ', '\u00A0'),
+    )
     .join(', ');

@@ -12,6 +12,8 @@ import { saysNothing } from './words';
 /** Further off than this, a date without a year may as well be one that has passed. */
 const SURE_DAYS = 183;
 const LONGEST_PHRASE = 80;
+/** A column with this many cells that say no date is about something else, and not worth the wait. */
+const MAX_MISSES = 300;
 const ONLY_A_TIME =
   /^((at|@|klo|kl\.?|um|a las?) ?\d\d?([:.]\d\d)?|\d\d?([:.]\d\d|(?= ?[apu])))( ?([ap]m|uhr))?$/i;
 const TIME_OF_DAY = /\d\d?:\d\d(:\d\d)?(\s?[ap]m)?|\d\s?[ap]m/i;
@@ -41,10 +43,14 @@ function readWords(text: string, locales: readonly Locale[], today: Day) {
 /** Sets tasks' due dates and repeats from cells. What it cannot be sure of goes into the notes. */
 export function scheduler(dates: DateReader, today: Day) {
   const known = new Map<string, ReturnType<typeof readWords>>();
+  let misses = 0;
   function wordsOf(text: string, locale?: Locale) {
     const key = `${locale} ${text}`;
-    if (!known.has(key)) known.set(key, readWords(text, locale ? [locale] : LOCALES, today));
-    return known.get(key);
+    if (known.has(key) || misses > MAX_MISSES) return known.get(key);
+    const found = readWords(text, locale ? [locale] : LOCALES, today);
+    if (!found) misses += 1;
+    known.set(key, found);
+    return found;
   }
 
   return {

@@ -11,6 +11,7 @@ function clockIn(timeZone: string | undefined) {
       day: digits,
       hour: digits,
       minute: digits,
+      hourCycle: 'h23',
     });
   } catch {
     return null;

@@ -58,8 +58,8 @@ export function taskEntries(
     skipped.push(...unread);
 
     const intent = creating('task', idOf(draft), {
-      ...fields,
       title,
+      ...fields,
       notes: shortened(notes.filter(Boolean).join('\n\n'), NOTES_MAX, row, skipped) || null,
       important: fields.important ?? false,
       urgent: fields.urgent ?? (status === 'OPEN' && dueDate !== null && dueDate <= urgentUntil),

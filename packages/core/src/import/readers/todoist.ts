@@ -11,8 +11,8 @@ import type { Table } from '../table/readTable';
 
 export const TODOIST_COLUMNS = ['type', 'content', 'priority', 'indent'];
 
-const LINK = /\[([^[\]]+)\]\((https?:[^\s)]+)\)/g;
-const ATTACHMENT = /\[\[file (\{.*?\})\]\]/g;
+const LINK = /\[([^[\]]+)\]\((https?:[^\s()]+)\)/g;
+const ATTACHMENT = /\[\[file (\{[^{}]*\})\]\]/g;
 
 /** A backup adds the project's id to the name, and a second download adds a number. */
 const projectNamed = (fileName: string) =>

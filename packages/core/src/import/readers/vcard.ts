@@ -5,6 +5,7 @@ import type { Reading, ReadOptions, Skip } from '../reading';
 
 /** What a user would miss. The rest of a card is bookkeeping. */
 const LEFT_OUT = ['adr', 'bday', 'anniversary', 'nickname', 'photo', 'title', 'role', 'url'];
+const LATIN_1 = /^(iso-8859-1|windows-1252|us-ascii)$/i;
 /** Version 2.1 continues an encoded line with a final "=", which the parser does not know. */
 const ENCODED_LINES = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(.*= *\n(?!END:VCARD))+/gim;
 
@@ -17,12 +18,15 @@ function parseCard(text: string) {
 }
 
 /** Throws if the bytes are not in the character set that the property names. */
-function decoded(value: string, charset = 'utf-8') {
-  return value.replace(/[ -~]+/g, (ascii) => {
-    const bytes = Uint8Array.from(decode(ascii), (byte) => byte.charCodeAt(0));
-    return new TextDecoder(charset, { fatal: true }).decode(bytes).replaceAll('\r\n', '\n');
+const decoded = (value: string, charset = 'utf-8') =>
+  value.replace(/[ -~]+/g, (ascii) => {
+    const bytes = decode(ascii).replaceAll('\r\n', '\n');
+    // Outlook's bytes are their own code points, and a phone's decoder knows only UTF-8.
+    if (LATIN_1.test(charset) && !/[\x80-\x9f]/.test(bytes)) return bytes;
+    return new TextDecoder(charset, { fatal: true }).decode(
+      Uint8Array.from(bytes, (byte) => byte.charCodeAt(0)),
+    );
   });
-}
 
 const unescaped = (text = '') =>
   text.replace(/\\([n,;:\\])/gi, (_, mark: string) => (/n/i.test(mark) ? '\n' : mark)).trim();

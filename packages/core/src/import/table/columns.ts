@@ -9,6 +9,8 @@ export interface Cell {
   text: string;
 }
 
+const NO_CELL: Cell = { label: '', text: '' };
+
 /** Finds a table's cells by the name that each column has been given. */
 export function columnsBy<Name extends string>(
   { header }: Table,
@@ -16,19 +18,20 @@ export function columnsBy<Name extends string>(
 ) {
   const places = new Map<string | null, number[]>();
   names.forEach((name, column) => name && places.set(name, [...(places.get(name) ?? []), column]));
-  const cellAt = (row: Row, column = -1): Cell => ({
+  const cellAt = (row: Row, column: number): Cell => ({
     label: header.cells[column] ?? '',
     text: row.cells[column] ?? '',
   });
   return {
     placesOf: (...wanted: Name[]) => wanted.flatMap((name) => places.get(name) ?? []),
-    cell: (row: Row, name: Name) => cellAt(row, places.get(name)?.[0]),
+    cell(row: Row, name: Name) {
+      const column = places.get(name)?.[0];
+      return column === undefined ? NO_CELL : cellAt(row, column);
+    },
     cells: (row: Row, name: Name) =>
       (places.get(name) ?? []).map((column) => cellAt(row, column)).filter(({ text }) => text),
   };
 }
-
-export type Columns<Name extends string> = ReturnType<typeof columnsBy<Name>>;
 
 /** Headers in the form that the readers of other apps' files name them: "List Name" is "listname". */
 export const headerKeys = ({ header }: Table) => header.cells.map(keyOf);
@@ -47,11 +50,16 @@ export function laidOut(table: Table, { hasHeader }: Layout): Table {
 }
 
 /** The columns that hold anything, each with its first value. */
-export const filledColumns = ({ header, rows }: Table) =>
-  header.cells.flatMap((label, column) => {
-    const sample = rows.find(({ cells }) => cells[column])?.cells[column];
-    return sample ? { column, label, sample } : [];
-  });
+export function filledColumns({ header, rows }: Table) {
+  const columns = header.cells.map((label, column) => ({ column, label, sample: '' }));
+  for (const { cells } of rows) {
+    cells.forEach((text, index) => {
+      const column = columns[index];
+      if (column) column.sample ||= text;
+    });
+  }
+  return columns.filter(({ sample }) => sample);
+}
 
 /** What no reader takes from a table: whole columns, and cells beyond the last header. */
 export function leftOver(table: Table, isLeftOut: (column: number) => boolean): Skip[] {

@@ -21,6 +21,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** How far into a file its header may be. */
 const HEAD = { rows: 30, characters: 50_000 };
 
+const MAX_COLUMNS = 500;
+/** Blank rows do not count, up to a spreadsheet's full height: Excel saves all that it has formatted. */
+const MAX_LINES = 2 ** 20 + 1;
+
 /** A ruled line, or the fence around a table that was copied from a chat. */
 const DECORATION = /^(```\w*|-{3,}|={3,})$/;
 
@@ -95,13 +99,14 @@ export function readTable(text: string): Table {
       if (number === headerNumber) isList = data.length === 1;
       const cells = (isList ? [data.join(delimiter)] : data).map(clean);
       if (cells.some(Boolean)) all.push({ number, cells });
-      requireRowCount(all.length - HEAD.rows);
+      requireRowCount(number > MAX_LINES ? number : all.length - HEAD.rows);
     },
   });
 
   const preamble = all.filter((row) => row.number < headerNumber);
   const header = all[preamble.length];
   if (!header) throw new FileRefusal('empty');
+  if (header.cells.filter(Boolean).length > MAX_COLUMNS) throw new FileRefusal('unrelated');
   const repeatsHeader = ({ cells }: Row) =>
     !isList && header.cells.every((cell, column) => cell === cells[column]);
   const rows = all.slice(preamble.length + 1).filter((row) => !repeatsHeader(row));

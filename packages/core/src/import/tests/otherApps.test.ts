@@ -133,6 +133,12 @@ describe('contacts', () => {
     },
   );
 
+  test("Outlook's cards name a Windows character set", () => {
+    const card =
+      'BEGIN:VCARD\nVERSION:2.1\nFN;CHARSET=Windows-1252;QUOTED-PRINTABLE:P=E4ivi\nEND:VCARD';
+    expect(importing(card).contacts).toMatchObject([{ name: 'Päivi' }]);
+  });
+
   test('a repeated card is added once, and a damaged one does not cost the rest', () => {
     const card = 'BEGIN:VCARD\nVERSION:2.1\nFN:Ann\nORG;QUOTED-PRINTABLE:=FF\nEND:VCARD\n';
     const { contacts, skipped } = importing(`${card}${card}BEGIN:VCARD\nVERSION:3.0\nFN:Cut sh`);
