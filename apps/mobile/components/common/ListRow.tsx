@@ -106,13 +106,18 @@ const styles = StyleSheet.create({
   row: {
     minHeight: size.touch + space.xs,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm + 2,
   },
   texts: {
     flex: 1,
+    // Room for a long word. What follows moves to a line of its own first.
+    minWidth: 120,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -8,8 +8,7 @@ import { OptionRow, SwitchRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Stepper } from '../common/Stepper';
 import { isOnWorkdays, useRepeatText, WORKDAYS } from './useRepeatText';
-
-const WEEK = [...WORKDAYS, 6, 7];
+import { WeekdayPicker } from './WeekdayPicker';
 
 interface RepeatSheetProps {
   value: RepeatRule | null;
@@ -19,7 +18,7 @@ interface RepeatSheetProps {
 
 export function RepeatSheet({ value, onClose }: RepeatSheetProps) {
   const { t } = useTranslation();
-  const { weekdayName, intervalText } = useRepeatText();
+  const { intervalText } = useRepeatText();
   const [rule, setRule] = useState(value);
   const kind = rule && isOnWorkdays(rule) ? 'workdays' : rule?.unit;
 
@@ -34,12 +33,6 @@ export function RepeatSheet({ value, onClose }: RepeatSheetProps) {
       monthDay: null,
     });
   const change = (changes: Partial<RepeatRule>) => setRule(rule && { ...rule, ...changes });
-  const toggle = (toggled: number) =>
-    change({
-      weekdays: WEEK.filter(
-        (weekday) => rule?.weekdays.includes(weekday) !== (weekday === toggled),
-      ),
-    });
 
   return (
     <Sheet title={t('tasks.fields.repeat')} onClose={() => onClose(rule)}>
@@ -72,17 +65,10 @@ export function RepeatSheet({ value, onClose }: RepeatSheetProps) {
               onChange={(interval) => change({ interval })}
             />
             {rule.unit === 'week' && (
-              <ChipRow>
-                {WEEK.map((weekday) => (
-                  <Chip
-                    key={weekday}
-                    role="checkbox"
-                    label={weekdayName(weekday)}
-                    selected={rule.weekdays.includes(weekday)}
-                    onPress={() => toggle(weekday)}
-                  />
-                ))}
-              </ChipRow>
+              <WeekdayPicker
+                weekdays={rule.weekdays}
+                onChange={(weekdays) => change({ weekdays })}
+              />
             )}
           </Card>
           <RowCard>
