@@ -22,7 +22,7 @@ test('acceptance check 6: a suggested move changes nothing until Approve', async
   expect(await stored(server, account, '/tasks')).toMatchObject([{ quadrant: 'DO_NOW' }]);
 
   await page.reload();
-  await expect(page.getByText('Start with “Call supplier”')).toBeVisible();
+  await expect(page.getByText('Nothing has a hard date today.')).toBeVisible();
   await button(page, 'Approve, Call supplier').click();
   await button(page, 'Back').click();
   await expect(taskRow(quadrant(page, 'Plan'), 'Call supplier')).toBeVisible();
@@ -51,6 +51,7 @@ test('acceptance check 7: an invalid key shows "Key rejected" and leads to Setti
   await expect(page.getByText('The key works.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(composer(page)).toHaveValue('What first?');
+  await expect(page.getByText('Key rejected')).toBeHidden();
 });
 
 test('an approval that the device or the server refuses fails with its reason', async ({

@@ -113,7 +113,7 @@ test('cancelling, a busy provider, a timeout and a retired model all keep the qu
   await page.getByRole('radio', { name: 'gemini-helium' }).click();
   await expect(button(page, 'Model, gemini-helium')).toBeVisible();
   await button(page, 'Back').click();
-  await button(page, 'Try again').click();
+  await button(page, 'Send').click();
   await expect(page.getByText('Rest.')).toBeVisible();
   await expect(composer(page)).toHaveValue('');
   expect(provider.requests.at(-1)).toMatchObject({

@@ -36,10 +36,16 @@ function drop({ tasks }: Request) {
   };
 }
 
-function planDay(first: SentTask, pressing: SentTask[], request: Request) {
-  const suggestions = pressing.flatMap((task) => adviceOn(task, request).suggestion ?? []);
-  const rest = suggestions.length > 0 ? 'This would lighten the day:' : 'The rest is in order.';
-  return { reply: `Start with “${first.title}”. ${rest}`, suggestions: suggestions.slice(0, 2) };
+function planDay(pressing: SentTask[], request: Request) {
+  const first = pressing.find(({ dueDate }) => dueDate);
+  const suggestions = pressing
+    .filter((task) => task !== first)
+    .flatMap((task) => adviceOn(task, request).suggestion ?? []);
+  const sentences = [
+    first ? `Start with “${first.title}”: it is due first.` : 'Nothing has a hard date today.',
+    suggestions.length > 0 ? 'This would lighten the day:' : 'The rest is in order.',
+  ];
+  return { reply: sentences.join(' '), suggestions: suggestions.slice(0, 2) };
 }
 
 export function answerChat(request: Request): Partial<Reply> {
@@ -52,7 +58,7 @@ export function answerChat(request: Request): Partial<Reply> {
 
   const urgent = tasks.filter(({ quadrant }) => quadrant === 'DO_NOW');
   const pressing = urgent.length > 0 ? urgent : tasks;
-  const [first] = pressing;
-  if (!first) return { reply: 'You have no open tasks. Try “Add Call supplier tomorrow”.' };
-  return ASKS_TO_DROP.test(message) ? drop(request) : planDay(first, pressing, request);
+  if (tasks.length === 0)
+    return { reply: 'You have no open tasks. Try “Add Call supplier tomorrow”.' };
+  return ASKS_TO_DROP.test(message) ? drop(request) : planDay(pressing, request);
 }

@@ -4,10 +4,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
 import { problemText } from '../../locales/errorText';
-import { draftTyped, selectAssistant } from '../../store/slices/assistantSlice';
+import { draftTyped, selectDraft } from '../../store/slices/assistantSlice';
 import { Icon } from '../common/Icon';
 import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
@@ -23,8 +24,9 @@ interface ComposerProps {
 export function Composer({ isBusy, disabled, onSend, onCancel }: ComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCramped } = useLayout();
   const dispatch = useAppDispatch();
-  const draft = useAppSelector((state) => selectAssistant(state).draft);
+  const draft = useAppSelector(selectDraft);
   const question = draft.trim();
   const isTooLong = question.length > MESSAGE_MAX;
   const canSend = !disabled && !isBusy && !isTooLong && question !== '';
@@ -33,11 +35,12 @@ export function Composer({ isBusy, disabled, onSend, onCancel }: ComposerProps) 
 
   return (
     <View style={styles.composer}>
-      <View style={styles.field}>
+      <View style={[styles.field, disabled && styles.idle]}>
         <TextField
           {...input}
           label={t('assistant.chat.prompt')}
           labelInside
+          placeholder={t(isCramped ? 'assistant.chat.shortPrompt' : 'assistant.chat.prompt')}
           multiline
           value={isBusy ? '' : draft}
           readOnly={disabled || isBusy}

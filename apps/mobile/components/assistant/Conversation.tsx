@@ -42,10 +42,19 @@ interface ConversationProps {
   pending: string | null;
   /** Shown last, and scrolled to. */
   failure: ReactNode;
+  /** Rests on the composer, but scrolls, so that a small screen goes to the conversation. */
+  foot: ReactNode;
   children: ReactNode;
 }
 
-export function Conversation({ entries, waiting, pending, failure, children }: ConversationProps) {
+export function Conversation({
+  entries,
+  waiting,
+  pending,
+  failure,
+  foot,
+  children,
+}: ConversationProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
@@ -82,7 +91,7 @@ export function Conversation({ entries, waiting, pending, failure, children }: C
   function reveal(key: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
     if (key !== newest || key === scrolledTo.current) return;
     scroller.current?.scrollTo({ y: layout.y - space.lg, animated: scrolledTo.current !== null });
-    scrolledTo.current = key;
+    if (key === entries.at(-1)?.id) scrolledTo.current = key;
   }
 
   return (
@@ -110,13 +119,15 @@ export function Conversation({ entries, waiting, pending, failure, children }: C
           {content}
         </View>
       ))}
+      <View style={styles.foot}>{foot}</View>
     </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  content: { flexGrow: 1, gap: space.xl, padding: space.lg },
-  block: { gap: space.md },
+  content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom: 0 },
+  foot: { marginTop: 'auto' },
+  block: { gap: space.md, paddingBottom: space.sm },
   question: {
     alignSelf: 'flex-end',
     maxWidth: '82%',

@@ -61,6 +61,10 @@ export function ProviderKey({ provider, model, startsAtModels }: ProviderKeyProp
         replaces={!!model}
         onSaved={() => canReach && run((signal) => settleModel(provider, signal))}
       />
+      {works && (
+        <Banner icon={CircleCheck} color="success" message={t('assistant.settings.works')} />
+      )}
+      {!!call.failure && <FailureBanner message={aiFailureText(t, call.failure)} />}
       {!!model && (
         <RowCard>
           <ListRow
@@ -93,10 +97,6 @@ export function ProviderKey({ provider, model, startsAtModels }: ProviderKeyProp
           />
         </RowCard>
       )}
-      {works && (
-        <Banner icon={CircleCheck} color="success" message={t('assistant.settings.works')} />
-      )}
-      {!!call.failure && <FailureBanner message={aiFailureText(t, call.failure)} />}
       {isPicking && canReach && !!model && (
         <ModelSheet
           provider={provider}

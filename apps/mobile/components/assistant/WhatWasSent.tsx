@@ -7,22 +7,40 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { PROVIDERS } from '../../services/ai/providers';
 import { savedLastRequest, type SentRequest } from '../../store/assistant/onDevice';
 import { Card } from '../common/Card';
+import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-function Request({ request: { provider, model, sentAt, text } }: { request: SentRequest }) {
+/** The user's own data first, though the instructions were sent ahead of it. */
+function Request({
+  request: { provider, model, sentAt, system, turns },
+}: {
+  request: SentRequest;
+}) {
+  const { t } = useTranslation();
   const dates = useDates();
+  const texts = turns.map(({ text }) => text);
+  const parts = [
+    { title: t('assistant.sent.latest'), text: texts.at(-1)?.replaceAll('\n', '\n\n') },
+    { title: t('assistant.sent.earlier'), text: texts.slice(0, -1).join('\n\n') },
+    { title: t('assistant.sent.instructions'), text: system },
+  ].filter(({ text }) => text);
+
   return (
     <>
       <Text variant="row" color="muted">
         {[PROVIDERS[provider].name, model, dates.moment(sentAt)].join(' · ')}
       </Text>
-      <Card tabIndex={0}>
-        <Text selectable variant="caption">
-          {text}
-        </Text>
-      </Card>
+      {parts.map(({ title, text }) => (
+        <Section key={title} title={title}>
+          <Card tabIndex={0}>
+            <Text selectable variant="caption">
+              {text}
+            </Text>
+          </Card>
+        </Section>
+      ))}
     </>
   );
 }

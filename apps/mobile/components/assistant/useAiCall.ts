@@ -1,12 +1,22 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useGetState } from '../../hooks/useStore';
+import { selectAiSetup, type AiSetup } from '../../store/slices/assistantSlice';
 import type { AppThunk } from '../../store/thunk';
 
-const IDLE = { isBusy: false, failure: null as unknown };
+interface Status {
+  isBusy: boolean;
+  failure?: unknown;
+  /** A failure says nothing about a key or a model that has been chosen since. */
+  failedWith?: AiSetup | null;
+}
+
+const IDLE: Status = { isBusy: false };
 
 /** One call to a provider at a time. Starting another, or leaving the screen, cancels it. */
 export function useAiCall() {
   const dispatch = useAppDispatch();
+  const getState = useGetState();
+  const setup = useAppSelector(selectAiSetup);
   const [status, setStatus] = useState(IDLE);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -19,17 +29,17 @@ export function useAiCall() {
     ) => {
       running.current?.abort();
       const { signal } = (running.current = new AbortController());
-      setStatus({ ...IDLE, isBusy: true });
+      setStatus({ isBusy: true });
       try {
         const result = await dispatch(call(signal));
         if (signal.aborted) return;
         setStatus(IDLE);
         onDone?.(result);
       } catch (failure) {
-        if (!signal.aborted) setStatus({ ...IDLE, failure });
+        if (!signal.aborted) setStatus({ ...IDLE, failure, failedWith: selectAiSetup(getState()) });
       }
     },
-    [dispatch],
+    [dispatch, getState],
   );
 
   /** Also forgets a failure. */
@@ -38,5 +48,6 @@ export function useAiCall() {
     setStatus(IDLE);
   }, []);
 
-  return { ...status, run, cancel };
+  const failure = status.failedWith === setup ? status.failure : null;
+  return { isBusy: status.isBusy, failure, run, cancel };
 }

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useGetState } from '../../hooks/useStore';
 import { savedChat, type ChatEntry } from '../../store/assistant/onDevice';
 import { selectSuggestions } from '../../store/selectors/suggestions';
-import { draftTyped, selectAssistant } from '../../store/slices/assistantSlice';
+import { draftTyped, selectDraft } from '../../store/slices/assistantSlice';
 import { useAiCall } from './useAiCall';
 import { useAsk } from './useAsk';
 
@@ -48,7 +48,7 @@ export function useChat() {
       const suggestionIds = answer.proposals.map(({ id }) => id);
       const reply = answer.reply || (suggestionIds.length > 0 ? '' : t('assistant.noAnswer'));
       keep([...earlier, { id: newId(), question, reply, suggestionIds }].slice(-ENTRIES_KEPT));
-      if (selectAssistant(getState()).draft.trim() === question) dispatch(draftTyped(''));
+      if (selectDraft(getState()).trim() === question) dispatch(draftTyped(''));
     });
   }
 

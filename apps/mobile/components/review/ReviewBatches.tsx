@@ -8,6 +8,7 @@ import {
 import { space } from '@fourmost/theme';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { AiFailure } from '../assistant/AiFailure';
 import { Button, ButtonRow } from '../common/Button';
 import { QuadrantChip } from '../common/QuadrantChip';
@@ -25,8 +26,10 @@ interface ReviewBatchesProps {
 
 export function ReviewBatches({ session, onChange }: ReviewBatchesProps) {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   const { noteOn, failure, retry } = useReviewNotes(session);
   const { batches, position, quadrant, handledCount, outcomes } = session;
+  const chip = <QuadrantChip quadrant={quadrant} />;
   const total = taskCountOf(session);
   const turnTo = (next: number) => onChange((now) => turnedTo(now, next));
 
@@ -36,11 +39,7 @@ export function ReviewBatches({ session, onChange }: ReviewBatchesProps) {
       exit="none"
       width="form"
       scrolls={false}
-      actions={
-        <View style={styles.quadrant}>
-          <QuadrantChip quadrant={quadrant} />
-        </View>
-      }
+      actions={!isCramped && <View style={styles.quadrant}>{chip}</View>}
       footer={
         <ButtonRow>
           <Button variant="outline" label={t('review.stop')} onPress={() => onChange(stopped)} />
@@ -53,6 +52,7 @@ export function ReviewBatches({ session, onChange }: ReviewBatchesProps) {
     >
       <View style={styles.head}>
         <View style={styles.progress}>
+          {isCramped && chip}
           <View style={styles.meter}>
             <SlotMeter quadrant="PLAN" count={handledCount} limit={total} />
           </View>
@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
   quadrant: { paddingRight: space.sm + 2 },
   head: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
   progress: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  meter: { flexGrow: 1, minWidth: 120 },
+  meter: { flexGrow: 1, minWidth: 72 },
   cards: { gap: space.sm + 2, padding: space.md, paddingTop: 0 },
 });

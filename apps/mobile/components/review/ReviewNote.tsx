@@ -62,7 +62,7 @@ export function ReviewNote({ note, isHandled, onDone }: ReviewNoteProps) {
   const styles = useStyles();
   const suggestion = useRecord('suggestion', note.suggestionId);
   return (
-    <View>
+    <View style={styles.reserved}>
       <View style={styles.note}>
         <Icon icon={Sparkles} size={16} color="primary" />
         <Text variant="caption" color={note.text ? 'text' : 'muted'} fills>
@@ -85,8 +85,10 @@ export function ReviewNote({ note, isHandled, onDone }: ReviewNoteProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // Room for a suggestion from the start, so that Approve never arrives under a moving thumb.
+  reserved: { minHeight: 90 },
   note: {
-    minHeight: 50,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

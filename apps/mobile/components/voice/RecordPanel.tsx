@@ -16,6 +16,7 @@ import {
   type RecordingHandlers,
 } from './useRecording';
 
+const BLANK_LINE = '\u00A0';
 const BAR = { width: 4, tallest: 56 };
 
 function clockText(ms: number) {
@@ -40,8 +41,8 @@ export function RecordPanel({ microphone: { useRecorder }, ...handlers }: Record
     <>
       <FailureBanner message={recording.hasFailed ? t('voice.failed') : null} />
       <View style={styles.stage}>
-        <Text heading={2} aria-live="polite" variant="dialogTitle" centered>
-          {t(isRecording ? 'voice.listening' : 'voice.invitation')}
+        <Text heading={2} variant="dialogTitle" centered>
+          {t('voice.invitation')}
         </Text>
         <Text color="muted" centered>
           {t('voice.example')}
@@ -63,6 +64,10 @@ export function RecordPanel({ microphone: { useRecorder }, ...handlers }: Record
             />
           ))}
         </View>
+        {/* Its line is always there: in a browser, a shift that scrolls the page ends a hold. */}
+        <Text aria-live="polite" variant="bodyStrong" color="primary" numberOfLines={1}>
+          {isRecording ? t('voice.listening') : BLANK_LINE}
+        </Text>
         <Text role="timer" variant="row" color="muted">
           {`${clockText(elapsedMs)} / ${clockText(RECORDING_MAX_MS)}`}
         </Text>

@@ -1,7 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AiFailure } from '../../components/assistant/AiFailure';
 import { Composer } from '../../components/assistant/Composer';
 import { Conversation } from '../../components/assistant/Conversation';
@@ -52,12 +51,10 @@ export function AssistantScreen() {
   }
 
   const footer = canReach ? (
-    <View>
+    <>
       {!isBlank && !hasKey && <NoKey />}
-      {!isBlank && hasKey && !pending && <Starters isCompact onAsk={send} />}
-      <WhatWasSent />
       <Composer isBusy={!!pending} disabled={!hasKey} onSend={send} onCancel={cancel} />
-    </View>
+    </>
   ) : (
     !isBlank && <OutOfReach />
   );
@@ -78,6 +75,12 @@ export function AssistantScreen() {
         waiting={waiting}
         pending={pending}
         failure={canAsk && !!failure && <AiFailure failure={failure} onRetry={retry} />}
+        foot={
+          <>
+            {!isBlank && canAsk && !pending && <Starters isCompact onAsk={send} />}
+            <WhatWasSent />
+          </>
+        }
       >
         {isBlank && !canReach && <OutOfReach fillsScreen />}
         {isBlank && canReach && !hasKey && <NoKey fillsScreen />}

@@ -9,7 +9,8 @@ const sentRequest = z.object({
   provider: z.enum(PROVIDER_IDS),
   model: z.string(),
   sentAt: z.string(),
-  text: z.string(),
+  system: z.string(),
+  turns: z.array(z.object({ text: z.string() })),
 });
 export type SentRequest = z.output<typeof sentRequest>;
 

@@ -2,7 +2,6 @@ import { creating, Refusal, type Locale } from '@fourmost/core';
 import {
   buildPrompt,
   TEST_PROMPT,
-  textOf,
   type Answer,
   type Inquiry,
   type Prompt,
@@ -37,8 +36,9 @@ const send =
   (key: AiKey, prompt: Prompt, signal: AbortSignal): Call<string> =>
   async (dispatch) => {
     const { provider, model } = key;
+    const { system, turns } = prompt;
     const sentAt = new Date().toISOString();
-    await dispatch(savedLastRequest()).write({ provider, model, sentAt, text: textOf(prompt) });
+    await dispatch(savedLastRequest()).write({ provider, model, sentAt, system, turns });
     return dispatch(withClient(key, (client) => client.complete(prompt, signal)));
   };
 

@@ -43,7 +43,10 @@ declare module '../rootReducer' {
 }
 
 export const { setupChanged, pauseChanged, draftTyped } = assistantSlice.actions;
-export const selectAssistant = assistantSlice.injectInto(rootReducer).selectSlice;
+
+const selectAssistant = assistantSlice.injectInto(rootReducer).selectSlice;
+export const selectAiSetup = (state: RootState) => selectAssistant(state).setup;
+export const selectDraft = (state: RootState) => selectAssistant(state).draft;
 
 /** While this is false, whatever would call a provider is hidden. */
 export const selectCanReachAi = (state: RootState) =>

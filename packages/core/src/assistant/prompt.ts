@@ -103,6 +103,3 @@ export const TEST_PROMPT: Prompt = {
   turns: [{ role: 'user', text: 'Test' }],
   schema: replyJsonSchema,
 };
-
-export const textOf = ({ system, turns }: Prompt) =>
-  [system, ...turns.map(({ role, text }) => `[${role}]\n${text}`)].join('\n\n');

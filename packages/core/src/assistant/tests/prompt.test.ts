@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildPrompt, MESSAGE_MAX, PROMPT_MAX, textOf, type Inquiry } from '..';
+import { buildPrompt, MESSAGE_MAX, PROMPT_MAX, type Inquiry } from '..';
 import { perQuadrant } from '../..';
 
 const task = (title: string, fields = {}): any => ({
@@ -27,7 +27,8 @@ function inquire(inquiry: Partial<Inquiry>) {
   });
   const answer = (reply: object) =>
     read(JSON.stringify({ reply: '', comments: [], suggestions: [], ...reply }))!;
-  return { prompt, sent: textOf(prompt), read, answer };
+  const sent = [prompt.system, ...prompt.turns.map(({ text }) => text)].join('');
+  return { prompt, sent, read, answer };
 }
 
 test('a task goes out as its seven fields under an alias, with the day, limits and language', () => {
@@ -80,7 +81,7 @@ test('a spoken number is in the proposed task but was not in the request', () =>
 test('the request keeps to its size, and still holds a task that the message names', () => {
   const long = { notes: '"'.repeat(3000), quadrant: 'LATER' };
   const tasks = Array.from({ length: 5000 }, () => task('Idea '.repeat(40), long));
-  const { prompt, sent } = inquire({
+  const { sent } = inquire({
     tasks: [...tasks, task('Uusi vakuutus', long)],
     message: `Milloin uusin vakuutuksen? ${'a@b.c '.repeat(MESSAGE_MAX)}`.slice(0, MESSAGE_MAX),
     history: Array(100).fill({
@@ -89,9 +90,8 @@ test('the request keeps to its size, and still holds a task that the message nam
       suggestions: [],
     }),
   });
-  const size = [prompt.system, ...prompt.turns.map(({ text }) => text)].join('').length;
-  expect(size).toBeLessThanOrEqual(PROMPT_MAX);
-  expect(size).toBeGreaterThan(PROMPT_MAX * 0.9);
+  expect(sent.length).toBeLessThanOrEqual(PROMPT_MAX);
+  expect(sent.length).toBeGreaterThan(PROMPT_MAX * 0.9);
   expect(sent).toContain('Uusi vakuutus');
 });
 
