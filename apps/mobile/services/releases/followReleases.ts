@@ -1,0 +1,2 @@
+/** A phone holds the whole app, and its store brings each new release. */
+export function followReleases() {}
