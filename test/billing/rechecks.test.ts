@@ -1,3 +1,4 @@
+import { keepRecheckingPurchases } from '../../apps/backend/src/services/billing/recheck.service';
 import { syncBody } from '../support/edits';
 import {
   claim,
@@ -98,4 +99,22 @@ test('a slow answer holds up no sync, and does not undo a later one', async () =
 
   expect(meanwhile).toEqual([200, 'granted']);
   expect(await tierOf(account)).toBe('pro');
+});
+
+test('the timer rechecks, and sets itself again until it is stopped', async () => {
+  const { account, sale } = await subscriber('apple');
+  sale.state = 'refunded';
+  await letHoursPass(24);
+
+  const setTimer = jest.spyOn(globalThis, 'setTimeout');
+  const stop = keepRecheckingPurchases(server.context);
+  const [round] = setTimer.mock.lastCall!;
+  clearTimeout(setTimer.mock.results[0]!.value);
+  await round();
+  stop();
+  await round();
+  const timesSet = setTimer.mock.calls.filter(([job]) => job === round).length;
+  setTimer.mockRestore();
+
+  expect([await tierOf(account), timesSet]).toEqual(['lapsed', 2]);
 });

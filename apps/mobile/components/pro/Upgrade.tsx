@@ -4,6 +4,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { usePro } from '../../hooks/usePro';
 import type { ProFeature } from '../../navigation/routes/pro.routes';
 import { Button } from '../common/Button';
@@ -24,18 +25,19 @@ interface UpgradeProps {
 export default function Upgrade({ title, feature, onUnlocked }: UpgradeProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCramped } = useLayout();
   const { status } = usePro();
   const { busyWith, purchase, restore } = useCheckout(onUnlocked);
   const isActive = status === 'active';
 
-  const footer = isActive ? (
+  const action = isActive ? (
     <Button label={t('common.done')} onPress={navigation.goBack} />
   ) : (
     <OfferPanel label={t(`pro.${status}.buy`)} busy={busyWith === 'purchase'} onPress={purchase} />
   );
 
   return (
-    <Screen title={title} width="form" footer={footer}>
+    <Screen title={title} width="form" footer={!isCramped && action}>
       <View style={styles.hero}>
         <IconBadge icon={isActive ? Crown : Lock} size={64} />
         <Text heading={2} variant="dialogTitle" centered style={styles.headline}>
@@ -46,10 +48,14 @@ export default function Upgrade({ title, feature, onUnlocked }: UpgradeProps) {
         </Text>
       </View>
       <Benefits first={feature} />
+      {/* In large text a fixed price and button would leave no room to read. */}
+      {isCramped && action}
       <View>
-        <Text variant="caption" color="muted" centered>
-          {t('pro.offer.renewal')}
-        </Text>
+        {!isActive && (
+          <Text variant="caption" color="muted" centered>
+            {t('pro.offer.renewal')}
+          </Text>
+        )}
         <View style={styles.links}>
           {!isActive && (
             <Button
@@ -77,7 +83,7 @@ export default function Upgrade({ title, feature, onUnlocked }: UpgradeProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: space.xs },
+  hero: { alignItems: 'center', gap: space.xs, paddingTop: space.sm },
   headline: { maxWidth: '100%', marginTop: space.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { maxWidth: '100%' },
