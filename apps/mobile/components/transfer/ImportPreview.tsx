@@ -18,12 +18,11 @@ import { selectAccountData } from '../../store/selectors/accountData';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
-import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { ColumnMapping } from './ColumnMapping';
 import { DateOrderQuestion } from './DateOrderQuestion';
-import { FORMAT_ICONS } from './formatIcons';
+import { FormatBadge } from './FormatBadge';
 import { ImportFrame } from './ImportFrame';
 import { PlanSummary } from './PlanSummary';
 import { SkippedList } from './SkippedList';
@@ -66,7 +65,7 @@ export function ImportPreview({ source, onCorrect, onPick, onConfirm }: ImportPr
     <ImportFrame footer={<Button {...mainAction()} />}>
       <RowCard>
         <ListRow
-          leading={<IconBadge {...FORMAT_ICONS[source.format]} />}
+          leading={<FormatBadge format={source.format} />}
           title={source.name}
           subtitle={t(`transfer.formats.${source.format}.name`)}
           trailing={

@@ -44,16 +44,10 @@ export function ImportResult({ run, onPick, onUndo }: ImportResultProps) {
   return (
     <ImportFrame
       footer={
-        <>
-          <ButtonRow>
-            <Button variant="outline" label={t('common.undo')} onPress={() => onUndo(run)} />
-            <Button variant="outline" label={t('transfer.import.more')} onPress={onPick} />
-          </ButtonRow>
-          <Button
-            label={t(`transfer.import.open${screen}`)}
-            onPress={() => navigation.navigate('Tabs', { screen }, { pop: true })}
-          />
-        </>
+        <Button
+          label={t(`transfer.import.open${screen}`)}
+          onPress={() => navigation.navigate('Tabs', { screen }, { pop: true })}
+        />
       }
     >
       {error ? (
@@ -79,6 +73,10 @@ export function ImportResult({ run, onPick, onUndo }: ImportResultProps) {
         />
       )}
       <Banner {...DELIVERIES[delivery]} message={t(`transfer.delivery.${delivery}`)} />
+      <ButtonRow>
+        <Button variant="outline" label={t('common.undo')} onPress={() => onUndo(run)} />
+        <Button variant="outline" label={t('transfer.import.more')} onPress={onPick} />
+      </ButtonRow>
     </ImportFrame>
   );
 }

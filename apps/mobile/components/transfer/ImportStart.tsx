@@ -6,10 +6,10 @@ import type { ImportRun } from '../../store/slices/importSlice';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
-import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+import { FormatBadge } from './FormatBadge';
 import { FORMAT_ICONS } from './formatIcons';
 import { ImportFrame } from './ImportFrame';
 
@@ -42,7 +42,7 @@ export function ImportStart({ lastRun, onPick, onUndo }: ImportStartProps) {
           {FORMATS.map((format) => (
             <ListRow
               key={format}
-              leading={<IconBadge {...FORMAT_ICONS[format]} />}
+              leading={<FormatBadge format={format} />}
               title={t(`transfer.formats.${format}.name`)}
               subtitle={t(`transfer.formats.${format}.how`)}
               onPress={onPick}

@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** In bytes, so that a file that is too large is never read. */
   size: number;
