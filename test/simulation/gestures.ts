@@ -254,7 +254,7 @@ export const GESTURES = {
   ],
 } satisfies Record<string, [number, Gesture]>;
 
-export type GestureName = keyof typeof GESTURES;
+type GestureName = keyof typeof GESTURES;
 
 /** A run dwells on one of these. Spread evenly over all gestures, edits would seldom collide. */
 export const THEMES: GestureName[][] = [

@@ -9,7 +9,7 @@ import { placeOf, type RowSource } from './rows';
 import { writerOf, type Batch } from './writer';
 
 /** Edits that apply whole or not at all: an action, or a plain edit on its own. */
-export type Unit = [Edit, ...Edit[]];
+type Unit = [Edit, ...Edit[]];
 
 /**
  * The one place where edits change records: on the device, on the server and in the API fake.
