@@ -80,6 +80,6 @@ const useStyles = themedStyles((colors) => ({
     gap: 2,
     borderRadius: radius.card,
   },
-  inBar: { flexGrow: 1, minWidth: size.touch },
+  inBar: { flexGrow: 1 },
   currentInRail: { backgroundColor: tint(colors.primary) },
 }));

@@ -38,8 +38,7 @@ export default function MatrixScreen() {
     >
       <View style={styles.page}>
         <SyncIndicator />
-        <ReviewBanner />
-        <WaitingOffer />
+
         {isEmpty ? (
           <EmptyState
             icon={LayoutGrid}
@@ -48,7 +47,10 @@ export default function MatrixScreen() {
             action={add}
           />
         ) : (
-          <MatrixGrid />
+          <MatrixGrid>
+            <ReviewBanner />
+            <WaitingOffer />
+          </MatrixGrid>
         )}
         <View style={styles.capture}>
           {!isEmpty && <Button {...add} style={styles.add} />}
