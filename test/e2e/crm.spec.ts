@@ -63,6 +63,25 @@ test('a contact is added and met, and the meeting and its follow-up open each ot
   await expect(page.getByRole('link')).toHaveText([/Lena.*\+46 70/]);
 });
 
+test('a long list draws only its rows in sight, also under a contact, and keeps its place', async ({
+  page,
+  openApp,
+}) => {
+  const intents = Array.from({ length: 500 }, (_, index) =>
+    creating('contact', randomUUID(), { name: `Person ${index}` }),
+  );
+  await openApp({ pro: true, path: '/contacts', intents });
+  await row(page, 'Person 1').first().hover();
+  await page.mouse.wheel(0, 3000);
+  await row(page, 'Person 52').click();
+  await button(page, 'Edit contact').click();
+  await field(page, 'Company').fill('Norrsken');
+  await button(page, 'Save').click();
+  expect(await page.locator('[role=link]').count()).toBeLessThan(60);
+  await button(page, 'Back').click();
+  await expect(row(page, 'Person 52, Norrsken')).toBeInViewport();
+});
+
 test('the pickers find a contact and create a project', async ({ page, openApp }) => {
   await openApp({ pro: true, sample: true, path: '/tasks/new?quadrant=DELEGATE' });
   await field(page, 'Title').fill('Get the logs');

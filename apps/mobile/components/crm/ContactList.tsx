@@ -1,42 +1,93 @@
 import type { Contact } from '@fourmost/core';
 import { byLongestSilence } from '@fourmost/core/crm';
 import { matchContacts, type Terms } from '@fourmost/core/search';
-import { memo, useMemo } from 'react';
+import { space } from '@fourmost/theme';
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMatches } from '../../hooks/useMatches';
+import { StyleSheet, View } from 'react-native';
+import { useMatches, useTerms } from '../../hooks/useMatches';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLastContacts } from '../../store/selectors/crm';
+import { Chip, ChipRow } from '../common/Chip';
 import { LongList } from '../common/LongList';
+import { SearchField } from '../common/SearchField';
+import { BestFew, ResultsPage, SCREENFUL } from '../search/BestFew';
 import { NoMatches } from '../search/NoMatches';
 import { ContactRow } from './ContactRow';
 
-export type ContactOrder = 'name' | 'silence';
+const ORDERS = [
+  { name: 'name', icon: ArrowDownAZ },
+  { name: 'silence', icon: Hourglass },
+] as const;
+type Order = (typeof ORDERS)[number]['name'];
 
-interface ContactListProps {
-  /** In alphabetical order. */
-  contacts: readonly Contact[];
-  order: ContactOrder;
-  terms: Terms;
-}
-
-export const ContactList = memo(function ContactList({ contacts, order, terms }: ContactListProps) {
+const OrderChips = memo(function OrderChips({
+  order,
+  onPick,
+}: {
+  order: Order;
+  onPick(order: Order): void;
+}) {
   const { t } = useTranslation();
+  return (
+    <ChipRow>
+      {ORDERS.map(({ name, icon }) => (
+        <Chip
+          key={name}
+          icon={icon}
+          label={t(`crm.orders.${name}`)}
+          selected={name === order}
+          onPress={() => onPick(name)}
+        />
+      ))}
+    </ChipRow>
+  );
+});
+
+/** `contacts` come in alphabetical order. */
+export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<Order>('name');
+  const [shownInFull, showInFull] = useState<Terms>();
+  const terms = useTerms(query);
   const latest = useAppSelector(selectLastContacts);
   const found = useMatches(matchContacts, contacts, terms);
   const ordered = useMemo(
     () => (order === 'name' ? found : byLongestSilence(found, latest)),
     [found, latest, order],
   );
-  if (found.length === 0) return <NoMatches />;
 
   const total = t('crm.count', { count: found.length });
-  const [contacted, notContacted] = [t('crm.longestFirst'), t('crm.notContacted')];
+  const renderRow = (contact: Contact) => <ContactRow contact={contact} terms={terms} />;
+  const headingOf = ({ id }: Contact) =>
+    order === 'name' ? total : t(latest.has(id) ? 'crm.longestFirst' : 'crm.notContacted');
+  const list =
+    terms.length === 0 || terms === shownInFull ? (
+      <LongList items={ordered} query={order + query} headingOf={headingOf} renderRow={renderRow} />
+    ) : (
+      <ResultsPage>
+        <BestFew
+          title={total}
+          records={ordered}
+          rows={SCREENFUL}
+          renderRow={renderRow}
+          onShowAll={() => showInFull(terms)}
+        />
+      </ResultsPage>
+    );
+
   return (
-    <LongList
-      items={ordered}
-      query={terms}
-      headingOf={({ id }) => (order === 'name' ? total : latest.has(id) ? contacted : notContacted)}
-      renderRow={(contact) => <ContactRow contact={contact} terms={terms} />}
-    />
+    <>
+      <View style={styles.head}>
+        <SearchField label={t('crm.search')} value={query} onChangeText={setQuery} />
+        <OrderChips order={order} onPick={setOrder} />
+      </View>
+      {found.length > 0 ? list : <NoMatches />}
+    </>
   );
-});
+}
+
+const styles = StyleSheet.create({ head: { gap: space.sm, paddingHorizontal: space.lg } });

@@ -7,7 +7,8 @@ const code = { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontSi
 export const useMarkdownStyles = themedStyles((colors) => ({
   blocks: { gap: space.md },
   strong: { fontFamily: fonts.semibold },
-  em: { fontStyle: 'italic' },
+  // iOS slants no font that lacks an italic face.
+  em: { fontStyle: 'italic', ...(Platform.OS === 'ios' && { fontFamily: 'System' }) },
   s: { textDecorationLine: 'line-through' },
   link: { color: colors.primary, textDecorationLine: 'underline' },
   code: { ...code, backgroundColor: colors.fill },

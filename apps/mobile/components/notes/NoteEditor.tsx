@@ -1,4 +1,5 @@
 import { NOTES_MAX } from '@fourmost/core';
+import type { NoteDraft } from '@fourmost/core/drafts';
 import { outlineOf } from '@fourmost/core/notes';
 import { radius, space } from '@fourmost/theme';
 import { useIsFocused } from '@react-navigation/native';
@@ -21,7 +22,17 @@ import { Markdown } from '../markdown/Markdown';
 import { OtherVersions } from '../sync/OtherVersions';
 import { NoteFacts } from './NoteFacts';
 import { NoteInput } from './NoteInput';
-import { useNoteDraft } from './useNoteDraft';
+import { useDraftState, useNoteDraft } from './useNoteDraft';
+
+function Preview({ draft }: { draft: NoteDraft }) {
+  const styles = useStyles();
+  const text = useDraftState(draft, 'text');
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.preview}>
+      <Markdown>{text}</Markdown>
+    </ScrollView>
+  );
+}
 
 /** `newIn` is the project of a note that does not exist yet. */
 export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: string | null }) {
@@ -29,9 +40,11 @@ export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: s
   const styles = useStyles();
   const isFocused = useIsFocused();
   const remove = useRemove('note');
-  const [{ id, projectId, text, status }, draft] = useNoteDraft(noteId, newIn);
+  const draft = useNoteDraft(noteId, newIn);
+  const id = useDraftState(draft, 'id');
+  const status = useDraftState(draft, 'status');
   const isStored = !!useRecord('note', id);
-  const [isWriting, setWriting] = useState(text === '');
+  const [isWriting, setWriting] = useState(draft.state.text === '');
   const leave = useDraftGuard(status === 'tooLong');
 
   function switchView() {
@@ -41,7 +54,7 @@ export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: s
 
   async function askToDelete() {
     draft.save();
-    if (await remove(id, outlineOf(text).title || t('projects.note.untitled'))) leave();
+    if (await remove(id, outlineOf(draft.state.text).title || t('projects.note.untitled'))) leave();
   }
 
   return (
@@ -63,13 +76,13 @@ export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: s
           variant={isWriting ? 'outline' : 'primary'}
           icon={isWriting ? Eye : Pencil}
           label={t(isWriting ? 'projects.note.preview' : 'common.edit')}
-          disabled={isWriting && text === ''}
+          disabled={isWriting && status === 'new'}
           onPress={switchView}
         />
       }
     >
       <View style={styles.page}>
-        <NoteFacts projectId={projectId} status={status} onFile={(to) => draft.file(to)} />
+        <NoteFacts draft={draft} />
         <FailureBanner
           message={status === 'tooLong' ? t('projects.note.tooLong', { max: NOTES_MAX }) : null}
         />
@@ -82,20 +95,14 @@ export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: s
               <Button
                 variant="text"
                 label={t('projects.note.keep')}
-                onPress={() => draft.type(text)}
+                onPress={() => draft.type(draft.state.text)}
               />
             }
           />
         )}
         <OtherVersions itemId={id} onUse={(other) => draft.swapIn(other)} />
         <View style={styles.paper}>
-          {isWriting ? (
-            <NoteInput value={text} onChangeText={(typed) => draft.type(typed)} />
-          ) : (
-            <ScrollView tabIndex={0} contentContainerStyle={styles.preview}>
-              <Markdown>{text}</Markdown>
-            </ScrollView>
-          )}
+          {isWriting ? <NoteInput draft={draft} /> : <Preview draft={draft} />}
         </View>
       </View>
     </Screen>

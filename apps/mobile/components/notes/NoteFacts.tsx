@@ -10,14 +10,13 @@ import { useRecord } from '../../hooks/useRecords';
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
 import { RecordPicker } from '../search/RecordField';
-
-interface NoteFactsProps extends Pick<NoteDraft['state'], 'projectId' | 'status'> {
-  onFile(projectId: string | null): void;
-}
+import { useDraftState } from './useNoteDraft';
 
 /** Where a note is filed, and whether it is saved. */
-export function NoteFacts({ projectId, status, onFile }: NoteFactsProps) {
+export function NoteFacts({ draft }: { draft: NoteDraft }) {
   const { t } = useTranslation();
+  const projectId = useDraftState(draft, 'projectId');
+  const status = useDraftState(draft, 'status');
   const project = useRecord('project', projectId);
   const [isFiling, setFiling] = useState(false);
   return (
@@ -38,7 +37,7 @@ export function NoteFacts({ projectId, status, onFile }: NoteFactsProps) {
         <RecordPicker
           entity="project"
           value={projectId}
-          onPick={onFile}
+          onPick={(picked) => draft.file(picked)}
           onClose={() => setFiling(false)}
         />
       )}

@@ -1,21 +1,28 @@
-import { space, typography } from '@fourmost/theme';
+import type { NoteDraft } from '@fourmost/core/drafts';
+import { space, tint, typography } from '@fourmost/theme';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { useDraftState } from './useNoteDraft';
 
-/** A whole page to write on. */
-export function NoteInput(props: Pick<TextInputProps, 'value' | 'onChangeText'>) {
+/** A whole page to write on. It alone is drawn again for a key. */
+export function NoteInput({ draft }: { draft: NoteDraft }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const text = useDraftState(draft, 'text');
   return (
     <TextInput
-      {...props}
+      value={text}
+      onChangeText={(typed) => draft.type(typed)}
       multiline
       autoFocus
       aria-label={t('projects.note.title')}
       placeholder={t('projects.note.prompt')}
       placeholderTextColor={colors.muted}
-      selectionColor={colors.primary}
+      // Android paints a selection opaque.
+      selectionColor={Platform.OS === 'android' ? tint(colors.primary, 0.35) : colors.primary}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       keyboardAppearance={scheme}
       style={useStyles().input}
     />

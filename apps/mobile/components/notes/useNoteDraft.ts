@@ -17,10 +17,25 @@ const pauseFor = (text: string) => 500 + text.length / 50;
 /** For someone who types without a pause. */
 const LONGEST_WAIT_MS = 8000;
 
-function saveAfter(ms: number, draft: NoteDraft) {
-  const timer = setTimeout(() => draft.save(), ms);
-  return () => clearTimeout(timer);
+/** Returns the way to stop. */
+function saveAtPauses(draft: NoteDraft) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let deadline = Infinity;
+  const unsubscribe = draft.subscribe(() => {
+    const { status, text } = draft.state;
+    clearTimeout(timer);
+    deadline = status === 'typing' ? Math.min(deadline, Date.now() + LONGEST_WAIT_MS) : Infinity;
+    if (status !== 'typing') return;
+    timer = setTimeout(() => draft.save(), Math.min(pauseFor(text), deadline - Date.now()));
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }
+
+export const useDraftState = <Key extends keyof NoteDraft['state']>(draft: NoteDraft, key: Key) =>
+  useSyncExternalStore(draft.subscribe, () => draft.state[key]);
 
 /** A note's text, saved at each pause, on leaving, and when the app goes out of sight. */
 export function useNoteDraft(id: string, projectId: string | null) {
@@ -50,19 +65,13 @@ export function useNoteDraft(id: string, projectId: string | null) {
         { id, projectId },
       ),
   );
-  const state = useSyncExternalStore(draft.subscribe, () => draft.state);
-  const stored = useRecord('note', state.id);
-  const isTyping = state.status === 'typing';
+  const stored = useRecord('note', useDraftState(draft, 'id'));
 
   useEffect(() => draft.refresh(), [draft, stored]);
-  useEffect(
-    () => (isTyping ? saveAfter(pauseFor(state.text), draft) : undefined),
-    [draft, isTyping, state.text],
-  );
-  useEffect(() => (isTyping ? saveAfter(LONGEST_WAIT_MS, draft) : undefined), [draft, isTyping]);
+  useEffect(() => saveAtPauses(draft), [draft]);
   useEffect(() => navigation.addListener('blur', () => draft.save()), [draft, navigation]);
   useEffect(() => () => draft.close(), [draft]);
   useLastChance(draft);
 
-  return [state, draft] as const;
+  return draft;
 }

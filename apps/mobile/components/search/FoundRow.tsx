@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import Folder from 'lucide-react-native/icons/folder';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
@@ -30,8 +31,12 @@ function FoundTaskRow({ task, terms }: { task: FoundTask; terms: Terms }) {
   const dates = useDates();
   const project = useRecord('project', task.projectId);
   const { id, title, status, quadrant, step } = task;
-  const place = status === 'OPEN' ? t(`common.quadrants.${quadrant}`) : t(`tasks.status.${status}`);
   const day = status === 'OPEN' ? task.dueDate : dayOf(task.completedAt ?? task.updatedAt);
+  const place = useMemo(
+    () => t(status === 'OPEN' ? `common.quadrants.${quadrant}` : `tasks.status.${status}`),
+    [quadrant, status, t],
+  );
+  const when = useMemo(() => day && dates.short(day), [dates, day]);
 
   return (
     <RecordRow
@@ -42,7 +47,7 @@ function FoundTaskRow({ task, terms }: { task: FoundTask; terms: Terms }) {
         termsNotIn(title, terms),
         plainText,
       )}
-      caption={dotted(place, day && dates.short(day), project?.name)}
+      caption={dotted(place, when, project?.name)}
       terms={terms}
       onPress={() => navigation.navigate('TaskDetail', { id })}
     />

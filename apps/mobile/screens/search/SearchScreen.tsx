@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/common/Screen';
-import { QueryField } from '../../components/search/QueryField';
+import { SearchField } from '../../components/common/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
 import { useTerms } from '../../hooks/useMatches';
 
@@ -14,7 +14,12 @@ function Finder() {
   return (
     <>
       <View style={styles.head}>
-        <QueryField label={t('search.everything')} autoFocus onQuery={setQuery} />
+        <SearchField
+          label={t('search.everything')}
+          autoFocus
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <SearchResults terms={useTerms(query)} />
     </>
@@ -30,4 +35,4 @@ export default function SearchScreen() {
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0 } });

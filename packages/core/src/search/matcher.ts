@@ -7,23 +7,42 @@ export const termsOf = (query: string): Terms => [...new Set(fold(query).match(/
 
 interface Entry<T> {
   record: T;
-  /** Led by a space, so that its first word starts like any other. */
-  title: string;
-  rest: string;
+  /** The title, led by a space so that its first word starts like any other, and then the rest. */
+  text: string;
+  titleEnd: number;
 }
 
-/** Those whose title has words that start with the terms, then other titles, then the rest. */
-function find<T>(entries: readonly Entry<T>[], terms: Terms) {
-  const wordStarts = terms.map((term) => ` ${term}`);
-  const [best, good, others]: [T[], T[], T[]] = [[], [], []];
-  for (const { record, title, rest } of entries) {
-    if (terms.every((term) => title.includes(term))) {
-      (wordStarts.every((start) => title.includes(start)) ? best : good).push(record);
-    } else if (rest && terms.every((term) => rest.includes(term) || title.includes(term))) {
-      others.push(record);
+/** 0 if words of the title start with the terms, 1 if it holds them, 2 if the rest must help. */
+function rankOf({ text, titleEnd }: Entry<unknown>, terms: Terms) {
+  let rank = 0;
+  for (const term of terms) {
+    let at = text.indexOf(term);
+    if (at < 0) return null;
+    if (at >= titleEnd) rank = 2;
+    while (rank === 0 && text[at - 1] !== ' ') {
+      at = text.indexOf(term, at + 1);
+      if (at < 0 || at >= titleEnd) rank = 1;
     }
   }
-  return best.concat(good, others);
+  return rank;
+}
+
+function finderIn<T>(all: readonly Entry<T>[]) {
+  let last = { terms: [] as Terms, entries: all };
+  return (terms: Terms) => {
+    // Typing on can only narrow what the last key found.
+    const narrows = last.terms.every((old) => terms.some((term) => term.includes(old)));
+    const entries: Entry<T>[] = [];
+    const ranks: T[][] = [[], [], []];
+    for (const entry of narrows ? last.entries : all) {
+      const rank = rankOf(entry, terms);
+      if (rank === null) continue;
+      entries.push(entry);
+      ranks[rank]?.push(entry.record);
+    }
+    last = { terms, entries };
+    return ([] as T[]).concat(...ranks);
+  };
 }
 
 /** Prepares a list for searching. Equal matches keep the list's order. */
@@ -37,13 +56,14 @@ export function createMatcher<T extends object>(
 
   function entryOf(record: T) {
     const [title, ...rest] = textsOf(record);
-    const entry = { record, title: fold(` ${title}`), rest: fold(rest.join('\n')) };
+    const text = fold([` ${title}`, ...rest, ''].join('\n'));
+    const entry = { record, text, titleEnd: text.indexOf('\n') };
     known.set(record, entry);
     return entry;
   }
 
   return (records) => {
-    const entries = records.map((record) => known.get(record) ?? entryOf(record));
-    return (terms) => (terms.length > 0 ? find(entries, terms) : records);
+    const find = finderIn(records.map((record) => known.get(record) ?? entryOf(record)));
+    return (terms) => (terms.length > 0 ? find(terms) : records);
   };
 }

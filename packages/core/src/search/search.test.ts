@@ -36,6 +36,12 @@ test('word starts come first, then other titles, then other fields', () => {
   expect(found).toEqual(['Buy art', 'Artist', 'Start', 'Notes']);
 });
 
+test('what one key leaves out, taking the key back finds again', () => {
+  const find = matchTexts([['cart'], ['car park'], ['cat']]);
+  const typed = ['ca', 'car', 'car p', 'car', 'cart', 'cat', 'c'];
+  expect(typed.map((query) => find(termsOf(query)).length)).toEqual([3, 2, 1, 2, 1, 1, 3]);
+});
+
 test('a phone number is found with or without its spaces', () => {
   const find = matchContacts([{ name: 'Aino', phone: '+358 40 123 4567' } as any]);
   for (const query of ['123 4567', '401234567', '+358401234567']) {
