@@ -41,7 +41,7 @@ const mail = (id: string, subject: string, from: FakeMail['from'], hoursAgo: num
   isUnread: hoursAgo < 4,
 });
 
-export function meeting(title: string, days: number, time: string, minutes: number): FakeEvent {
+function meeting(title: string, days: number, time: string, minutes: number): FakeEvent {
   const start = new Date(`${inDays(days)}T${time}`);
   const end = new Date(start.getTime() + minutes * 60_000);
   return { title, start: start.toISOString(), end: end.toISOString() };
