@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { freePort } from './backend/ports';
 import { APP_URL, startDevServer } from './backend/server';
+import './copyPublicFolder';
 import { TEST_LOGINS } from './logins';
 import { API_PORT, APP_PORT } from './ports';
 
