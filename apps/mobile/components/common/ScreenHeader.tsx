@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
 import { usePlacement } from '../../hooks/usePlacement';
 import { themedStyles } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
@@ -32,6 +33,7 @@ export function ScreenHeader({ title, actions, exit }: ScreenHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const { isCramped } = useLayout();
   const usual = EXITS[usePlacement()];
   const way = exit ?? usual;
 
@@ -47,7 +49,8 @@ export function ScreenHeader({ title, actions, exit }: ScreenHeaderProps) {
         )}
         <Text
           heading={1}
-          variant="screenTitle"
+          fills
+          variant={isCramped ? 'cardTitle' : 'screenTitle'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
@@ -63,13 +66,15 @@ export function ScreenHeader({ title, actions, exit }: ScreenHeaderProps) {
 const useStyles = themedStyles((colors) => ({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingHorizontal: space.xs + 2,
     backgroundColor: colors.card,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  start: { flex: 1, minHeight: 64, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingLeft: space.sm + 2 },
+  start: { flex: 1, minWidth: 128, minHeight: 64, flexDirection: 'row', alignItems: 'center' },
+  title: { paddingLeft: space.sm + 2 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -40,7 +40,7 @@ export function Text({
 const styles = StyleSheet.create({
   ...typography,
   centered: { textAlign: 'center' },
-  fills: { flex: 1 },
+  fills: { flex: 1, minWidth: 0 },
 });
 
 const useInks = themedStyles(
