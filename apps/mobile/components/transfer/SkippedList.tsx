@@ -36,7 +36,7 @@ export function SkippedList({
                 subtitle={excerpt(
                   cases
                     .slice(0, EXAMPLES)
-                    .map(({ text }) => text)
+                    .flatMap(({ text }) => text || [])
                     .join(' · '),
                 )}
                 onPress={() => setOpened(reason)}

@@ -67,8 +67,12 @@ export function openFile(name: string, bytes: Uint8Array): Source {
   const table = readTable(lines);
   const keys = headerKeys(table);
   const has = (columns: string[]) => columns.every((column) => keys.includes(column));
-  const guess = guessLayout(table.header.cells);
-  if (table.rows.length === 0) throw new FileRefusal(guess.isSure ? 'empty' : 'unrelated');
+  const guess = guessLayout(
+    table.header.cells,
+    table.rows.map(({ cells }) => cells),
+  );
+  if (table.rows.length === 0)
+    throw new FileRefusal(guess.layout.roles.some(Boolean) ? 'empty' : 'unrelated');
   if (has(TODOIST_COLUMNS)) return { name, format: 'todoist', table };
   if (has(TICKTICK_COLUMNS)) return { name, format: 'ticktick', table };
   return { name, format: 'sheet', table, ...guess };

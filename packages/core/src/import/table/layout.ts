@@ -46,8 +46,19 @@ const weightOf = (roles: Layout['roles']) =>
     ? [...new Set(roles)].reduce((sum, role) => sum + (role ? (WEIGHTS[role] ?? 1) : 0), 0)
     : 0;
 
+/** Prose can have "email" between two commas, but the lines below it form no columns. */
+function bearsOut(roles: Layout['roles'], rows: readonly (readonly string[])[]) {
+  const isMost = (part: readonly unknown[], whole: readonly unknown[]) =>
+    part.length * 2 >= whole.length;
+  const even = rows.filter((cells) => cells.length === roles.length);
+  const hasNames = rows.some((cells) =>
+    cells.some((cell, column) => cell && namesRows(roles[column])),
+  );
+  return hasNames && (isMost(roles.filter(Boolean), roles) || isMost(even, rows));
+}
+
 /** `isSure` is false for what may be any table: a price list has names, a bank statement dates. */
-export function guessLayout(header: readonly string[]) {
+export function guessLayout(header: readonly string[], rows: readonly (readonly string[])[]) {
   const hints = header.map((cell) => hintOf(cell)?.meaning);
   const guesses = { tasks: guessRoles('tasks', header), contacts: guessRoles('contacts', header) };
   const saysTask = hints.includes('task');
@@ -58,5 +69,5 @@ export function guessLayout(header: readonly string[]) {
   const knowsAll = header.every((cell, column) => !cell || roles[column]);
   const layout: Layout = { kind, roles, hasHeader: true };
   const isTelling = saysTask || knowsAll || telling.length > 1 || roles.includes('email');
-  return { layout, isSure: roles.some(namesRows) && isTelling };
+  return { layout, isSure: isTelling && bearsOut(roles, rows) };
 }

@@ -185,6 +185,7 @@ test.each([
   'Name,Price,Stock\nBolt,2,40',
   'Date,Description,Amount\n2027-01-02,Rent,-900',
   'Dear Ann,\nthank you.',
+  'Reach us by post, email, or in person, any day\nWe answer soon, as a rule\nGoodbye',
 ])('%j is not taken for tasks', (file) => expect(open(file).isSure).toBe(false));
 
 test.each([
