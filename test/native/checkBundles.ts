@@ -1,5 +1,5 @@
-// Exports the production entry for all three platforms, and fails if anything meant for
-// development or tests got into a bundle.
+// Exports the production entry for iOS and Android, and fails if anything meant for
+// development or tests got into a bundle. e2e/production.spec.ts does the same for the web.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
@@ -9,7 +9,7 @@ import { APP } from './prebuild';
 
 const OUTPUT = join(APP, '.expo/bundle-check');
 const STAND_IN = /^\/(dev|test|bench)\/|\.test\.tsx?$|\/node_modules\/(bcryptjs|@faker-js)\//;
-const WIDGET_FILES = { ios: 'widgets.ios.ts', android: 'widgets.android.ts', web: 'widgets.ts' };
+const WIDGET_FILES = { ios: 'widgets.ios.ts', android: 'widgets.android.ts' };
 
 function check(platform: string, widgetFile: string) {
   const folder = join(OUTPUT, '_expo/static/js', platform);
@@ -33,7 +33,7 @@ function check(platform: string, widgetFile: string) {
 }
 
 // Neither bytecode nor minifying changes which modules a bundle holds.
-const flags = ['--platform', 'all', '--no-bytecode', '--no-minify', '--source-maps'];
+const flags = ['-p', 'ios', '-p', 'android', '--no-bytecode', '--no-minify', '--source-maps'];
 try {
   execFileSync(
     process.execPath,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CONSENT_RETURN } from '@fourmost/core/mailbox';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { taskIn } from '../browser/matrix';
 import { tap, type } from './gestures';
 import { receiveLink } from './links';
@@ -13,7 +13,10 @@ const intents = [offer, roadmap];
 const heading = (name: string) => screen.findByRole('heading', { name });
 
 test('links open their screens from a cold start and while the app runs', async () => {
-  await renderApp({ intents, pro: true, link: `fourmost://tasks/${offer.id}` });
+  const services = {
+    loadMicrophone: async () => ({ requestPermission: async () => false }) as never,
+  };
+  await renderApp({ intents, services, pro: true, link: `fourmost://tasks/${offer.id}` });
   await screen.findByText('With the new prices');
   await tap('Back');
 
@@ -71,7 +74,7 @@ test('a link waits through a sign-in by the mailed link, and is followed once', 
   await screen.findByText('With the new prices');
 
   await receiveLink('fourmost://settings');
-  await tap('Sign out');
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
   await heading('Sign out?');
   await tap('Sign out');
   await type('Email', LOGIN.email);

@@ -1,7 +1,7 @@
 import { dateOf } from '@fourmost/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
@@ -39,12 +39,13 @@ export function HourRow() {
           <View role="radiogroup" aria-label={t('reminders.hour')}>
             <ChipRow>
               {HOURS.map((hour) => (
-                <Chip
-                  key={hour}
-                  label={textOf(hour)}
-                  selected={hour === chosen}
-                  onPress={() => pick(hour)}
-                />
+                <View key={hour} style={styles.hour}>
+                  <Chip
+                    label={textOf(hour)}
+                    selected={hour === chosen}
+                    onPress={() => pick(hour)}
+                  />
+                </View>
               ))}
             </ChipRow>
           </View>
@@ -53,3 +54,5 @@ export function HourRow() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hour: { flexGrow: 1, minWidth: '22%' } });

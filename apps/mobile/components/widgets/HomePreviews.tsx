@@ -83,8 +83,8 @@ const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '100%', gap: GAP, padding: GAP / 2 },
   half: { width: '50%' },
-  list: { width: '56%' },
-  beside: { width: '44%' },
+  list: { flex: 1 },
+  beside: { width: 132 },
   notice: { minHeight: 96, justifyContent: 'center', paddingHorizontal: space.md },
   foot: {
     flexDirection: 'row',

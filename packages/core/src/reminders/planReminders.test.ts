@@ -13,6 +13,9 @@ const texts: ReminderTexts = {
 const local = (moment: string) => new Date(moment).getTime();
 const due = (dueDate: string) => ({ dueDate });
 
+const daily = (from: string, length: number) =>
+  Array.from({ length }, (_, index) => due(addDays(from, index)));
+
 const plan = (
   tasks: Parameters<typeof openTasks>[0],
   choices: Partial<ReminderChoices> = {},
@@ -73,7 +76,11 @@ test('keeps to the soonest 64, the reviews among them', () => {
   const reminders = plan(
     {
       PLAN: [{ createdAt: '2026-12-01T12:00:00Z' }],
-      LATER: Array.from({ length: 500 }, (_, index) => due(addDays('2027-01-07', 500 - index))),
+      LATER: [
+        ...daily('2028-01-01', 70).map((task) => ({ ...task, waitingFor: 'PLAN' as const })),
+        { waitingFor: 'PLAN' },
+        ...daily('2027-01-08', 500),
+      ],
     },
     { reviewReminder: true },
   );

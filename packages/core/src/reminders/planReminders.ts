@@ -35,17 +35,29 @@ export interface ReminderTexts {
   review: { title: string; body: string };
 }
 
+/** Each list is in the order of `compareOpenTasks`. */
 type OpenTasks = Record<Quadrant, readonly Task[]>;
+
+/** After its waiting tasks a list runs by date, so most of a long one need not be read. */
+function upcomingIn(tasks: readonly Task[], firstDay: Day) {
+  const upcoming: [Day, Task][] = [];
+  const days = new Set<Day>();
+  for (const task of tasks) {
+    const { dueDate, waitingFor } = task;
+    if (!waitingFor && (!dueDate || days.size > MOST_PENDING)) break;
+    if (!dueDate || dueDate < firstDay) continue;
+    if (!waitingFor) days.add(dueDate);
+    upcoming.push([dueDate, task]);
+  }
+  return upcoming;
+}
 
 function dueFrom(firstDay: Day, open: OpenTasks) {
   const byDay = new Map<Day, Task[]>();
-  for (const quadrant of QUADRANTS) {
-    for (const task of open[quadrant]) {
-      if (!task.dueDate || task.dueDate < firstDay) continue;
-      const sameDay = byDay.get(task.dueDate);
-      if (sameDay) sameDay.push(task);
-      else byDay.set(task.dueDate, [task]);
-    }
+  for (const [day, task] of QUADRANTS.flatMap((id) => upcomingIn(open[id], firstDay))) {
+    const sameDay = byDay.get(day);
+    if (sameDay) sameDay.push(task);
+    else byDay.set(day, [task]);
   }
   return [...byDay].sort(([a], [b]) => (a < b ? -1 : 1));
 }
