@@ -83,6 +83,7 @@ test('an approval that the device or the server refuses fails with its reason', 
   await expect(suggestionCard(page, 'Archive: Podcast')).toContainText(
     'Failed: The task is no longer open.',
   );
+  expect(await page.getByText('1 edit was not saved').count()).toBe(0);
   const states = async () =>
     (await stored(server, account, '/suggestions')).map((s) => `${s.action} ${s.state}`).sort();
   await expect

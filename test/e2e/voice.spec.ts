@@ -58,7 +58,10 @@ test.describe('with a microphone', () => {
     await expect(suggestionCard(page, 'Move: Call supplier')).toBeVisible();
     await button(page, 'Edit, Call Anna on 040 123 4567').click();
     await page.getByRole('checkbox', { name: 'Urgent' }).click();
+    await button(page, 'Due date, Tomorrow').click();
+    await page.getByRole('button', { name: /^Today/ }).click();
     await button(page, 'Save').click();
+    await expect(page.getByRole('group', { name: /^Create task/ })).toContainText(/Do Now\s*Today/);
     expect(await stored(server, account, '/tasks')).toHaveLength(1);
     await button(page, 'Approve all').click();
 

@@ -1,15 +1,11 @@
 import { flagsOf, quadrantOf, taskFields, type Suggestion } from '@fourmost/core';
-import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDates } from '../../hooks/useDates';
 import { useForm } from '../../hooks/useForm';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
-import { DaySheet } from '../common/DaySheet';
-import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
+import { DueDateField } from '../tasks/DueDateField';
 import { PriorityFields } from '../tasks/PriorityFields';
 
 const schema = taskFields.pick({
@@ -28,8 +24,6 @@ interface SuggestedTaskSheetProps {
 
 export function SuggestedTaskSheet({ payload, onSave, onClose }: SuggestedTaskSheetProps) {
   const { t } = useTranslation();
-  const dates = useDates();
-  const [isPickingDay, setPickingDay] = useState(false);
   const form = useForm({
     schema,
     initialValues: {
@@ -43,30 +37,14 @@ export function SuggestedTaskSheet({ payload, onSave, onClose }: SuggestedTaskSh
       onClose();
     },
   });
-  const { dueDate } = form.values;
 
-  if (isPickingDay) {
-    return (
-      <DaySheet
-        title={t('tasks.fields.dueDate')}
-        value={dueDate}
-        onPick={(day) => form.set({ dueDate: day })}
-        onClose={() => setPickingDay(false)}
-      />
-    );
-  }
   // Closing keeps what was typed too: it is still only a proposal.
   return (
     <Sheet title={t('tasks.edit')} onClose={form.submit}>
       <TextField {...form.text('title')} label={t('tasks.fields.title')} />
       <PriorityFields flags={form.values} onChange={form.set} />
       <RowCard>
-        <ListRow
-          icon={Calendar}
-          title={t('tasks.fields.dueDate')}
-          value={dueDate ? dates.long(dueDate) : t('common.none')}
-          onPress={() => setPickingDay(true)}
-        />
+        <DueDateField value={form.values.dueDate} onChange={(dueDate) => form.set({ dueDate })} />
       </RowCard>
       <TextField {...form.text('notes')} label={t('tasks.fields.notes')} labelInside multiline />
       <Button label={t('common.save')} onPress={form.submit} />

@@ -14,7 +14,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useTaskFacts } from '../tasks/useTaskFacts';
 import { ACTION_ICONS } from './actionIcons';
-import { ACTIONS_HEIGHT, ReviewActions } from './ReviewActions';
+import { ReviewActions } from './ReviewActions';
 import { ReviewNote } from './ReviewNote';
 import type { Note } from './useReviewNotes';
 
@@ -97,7 +97,8 @@ const styles = StyleSheet.create({
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrinks: { flexShrink: 1 },
   verdict: {
-    minHeight: ACTIONS_HEIGHT,
+    // That of the action bar, whose place it takes.
+    minHeight: 54,
     justifyContent: 'center',
     paddingLeft: space.md + 2,
     paddingRight: space.xs,

@@ -9,11 +9,9 @@ const isBareApproval = ({ intents: [first], dependents }: FailedSave) =>
 export const dropRefusedApprovals = (listen: Listen) =>
   listen({
     predicate: (_action, now, before) => now.sync.failures !== before.sync.failures,
-    async effect(_action, { getState, extra }) {
-      const { account } = extra;
+    // At once, so that no screen announces them as failed edits too.
+    effect(_action, { getState, extra }) {
       const refused = getState().sync.failures.filter(isBareApproval);
-      // The engine is still telling of the failure, and is not to be entered twice.
-      await Promise.resolve();
-      for (const { id } of refused) account?.engine.discard(id);
+      for (const { id } of refused) extra.account?.engine.discard(id);
     },
   });
