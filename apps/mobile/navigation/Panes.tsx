@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { PlacementContext } from '../hooks/usePlacement';
 import { themedStyles } from '../hooks/useTheme';
+import { covered } from './covered';
 import { ROUTES } from './routes';
 import type { Stack } from './Stack';
 import { TabBar } from './TabBar';
@@ -34,7 +35,8 @@ export function Panes({ state, descriptors, navigation }: StackLayoutProps) {
       {state.routes.map((route) => (
         <View
           key={route.key}
-          style={route === main ? styles.main : route === top ? styles.panel : styles.covered}
+          style={route === main ? styles.main : route === top ? styles.panel : covered}
+          aria-hidden={route !== main && route !== top}
         >
           <PlacementContext value={isPanel(route) ? 'panel' : 'pane'}>
             {descriptors[route.key]?.render()}
@@ -55,5 +57,4 @@ const useStyles = themedStyles((colors) => ({
     borderLeftWidth: 1,
     borderColor: colors.border,
   },
-  covered: { display: 'none' },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { useLayout } from '../hooks/useLayout';
 import { useShortcuts } from '../hooks/useShortcuts';
+import { DETACHES_COVERED } from './covered';
 import { Panes, type StackLayoutProps } from './Panes';
 import type { StackParams } from './params';
 import { isOpenTo, ROUTES } from './routes';
@@ -37,6 +38,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   return (
     <Stack.Navigator
       initialRouteName={home}
+      detachInactiveScreens={DETACHES_COVERED}
       layout={(props) => <StackLayout {...props} />}
       // The key makes a panel that is handed another record start afresh.
       screenLayout={({ route: { params }, navigation, children }) => (

@@ -1,11 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { use, type ComponentType } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { use, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PlacementContext } from '../hooks/usePlacement';
+import { covered } from './covered';
 import type { TabName, TabParams } from './params';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+/** In a browser the other tabs would stay within the keyboard's reach. */
+function Scene({ name, children }: { name: TabName; children: ReactNode }) {
+  const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  return <View style={isCurrent ? StyleSheet.absoluteFill : covered}>{children}</View>;
+}
 
 export function TabNavigator() {
   const hasRail = use(PlacementContext) === 'pane';
@@ -14,6 +23,7 @@ export function TabNavigator() {
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
         tabBar={({ state, navigation }) =>
           !hasRail && (
             <TabBar
