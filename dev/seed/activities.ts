@@ -17,7 +17,7 @@ const ACTIVITIES: Sample[] = [
 
 /** Sample tasks, each with the activity that it came from. */
 const FOLLOW_UPS = {
-  'Send the revised offer': 'Wants two payment options',
+  'Prepare pricing workshop': 'Wants two payment options',
   'Write case study': 'Agreed to be in the case study',
 };
 

@@ -98,6 +98,15 @@ test('using another version keeps what was in the editor', async () => {
   expect(await leave()).toEqual({ notes: ['Theirs'], versions: ['Mine'] });
 });
 
+test.each([
+  ['First', []],
+  ['Older', ['First']],
+])('typing from %j that a reload cut off goes on, and keeps %j', async (base, versions) => {
+  const { draft, leave } = await openEditor();
+  draft.resume({ text: 'Mine', base });
+  expect(await leave()).toEqual({ notes: ['Mine'], versions });
+});
+
 test('a note deleted elsewhere stays deleted, but unsaved typing becomes a new note', async () => {
   const reading = await openEditor();
   await reading.writeThere(null);

@@ -7,6 +7,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useMatches, useTerms } from '../../hooks/useMatches';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLastContacts } from '../../store/selectors/crm';
@@ -49,6 +50,7 @@ const OrderChips = memo(function OrderChips({
 /** `contacts` come in alphabetical order. */
 export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<Order>('name');
   const [shownInFull, showInFull] = useState<Terms>();
@@ -64,9 +66,17 @@ export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
   const renderRow = (contact: Contact) => <ContactRow contact={contact} terms={terms} />;
   const headingOf = ({ id }: Contact) =>
     order === 'name' ? total : t(latest.has(id) ? 'crm.longestFirst' : 'crm.notContacted');
+  // With large text the chips scroll with the list, or they would leave it no room.
+  const orders = <OrderChips order={order} onPick={setOrder} />;
   const list =
     terms.length === 0 || terms === shownInFull ? (
-      <LongList items={ordered} query={order + query} headingOf={headingOf} renderRow={renderRow} />
+      <LongList
+        items={ordered}
+        ListHeaderComponent={isCramped ? orders : null}
+        query={order + query}
+        headingOf={headingOf}
+        renderRow={renderRow}
+      />
     ) : (
       <ResultsPage>
         <BestFew
@@ -83,7 +93,7 @@ export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
     <>
       <View style={styles.head}>
         <SearchField label={t('crm.search')} value={query} onChangeText={setQuery} />
-        <OrderChips order={order} onPick={setOrder} />
+        {!isCramped && orders}
       </View>
       {found.length > 0 ? list : <NoMatches />}
     </>

@@ -1,20 +1,20 @@
 import { NOTES_MAX } from '@fourmost/core';
 import type { NoteDraft } from '@fourmost/core/drafts';
 import { outlineOf } from '@fourmost/core/notes';
-import { radius, space } from '@fourmost/theme';
+import { space } from '@fourmost/theme';
 import { useIsFocused } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useRecord } from '../../hooks/useRecords';
 import { useRemove } from '../../hooks/useRemove';
-import { themedStyles } from '../../hooks/useTheme';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { FailureBanner } from '../common/FailureBanner';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
@@ -25,7 +25,6 @@ import { NoteInput } from './NoteInput';
 import { useDraftState, useNoteDraft } from './useNoteDraft';
 
 function Preview({ draft }: { draft: NoteDraft }) {
-  const styles = useStyles();
   const text = useDraftState(draft, 'text');
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.preview}>
@@ -37,7 +36,6 @@ function Preview({ draft }: { draft: NoteDraft }) {
 /** `newIn` is the project of a note that does not exist yet. */
 export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: string | null }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isFocused = useIsFocused();
   const remove = useRemove('note');
   const draft = useNoteDraft(noteId, newIn);
@@ -101,23 +99,16 @@ export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: s
           />
         )}
         <OtherVersions itemId={id} onUse={(other) => draft.swapIn(other)} />
-        <View style={styles.paper}>
+        <Card style={styles.paper}>
           {isWriting ? <NoteInput draft={draft} /> : <Preview draft={draft} />}
-        </View>
+        </Card>
       </View>
     </Screen>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   page: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
-  paper: {
-    flex: 1,
-    overflow: 'hidden',
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-  },
+  paper: { flex: 1, padding: 0 },
   preview: { padding: space.lg },
-}));
+});

@@ -1,13 +1,9 @@
+import type { NoteDraft } from '@fourmost/core/drafts';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-export interface Savable {
-  isUnsaved: boolean;
-  save(): void;
-}
-
 /** Saves when the app leaves the screen, after which the phone may end it without a word. */
-export function useLastChance(draft: Savable) {
+export function useLastChance(draft: NoteDraft) {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => draft.save());
     return () => subscription.remove();

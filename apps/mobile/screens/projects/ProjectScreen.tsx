@@ -74,5 +74,5 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
 
 const styles = StyleSheet.create({
   views: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  matrix: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.sm },
+  matrix: { flex: 1, paddingHorizontal: space.md, paddingTop: space.sm },
 });

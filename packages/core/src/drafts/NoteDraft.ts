@@ -85,6 +85,17 @@ export class NoteDraft {
     return isSwapped;
   }
 
+  /** What `resume` needs if the app ends before a save has reached storage. */
+  get typing() {
+    return { text: this.state.text, base: this.base };
+  }
+
+  resume({ text, base }: NoteDraft['typing']) {
+    if (text === this.state.text) return;
+    const wasRewritten = this.base !== null && this.base !== base;
+    if (!wasRewritten || !this.swapIn(text)) this.type(text);
+  }
+
   file(projectId: string | null) {
     this.set({ projectId });
     if (this.stored) this.write(updating('note', this.state.id, { projectId }));
