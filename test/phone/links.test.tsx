@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CONSENT_RETURN } from '@fourmost/core/mailbox';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { taskIn } from '../browser/matrix';
 import { tap, type } from './gestures';
 import { receiveLink } from './links';
@@ -74,7 +74,7 @@ test('a link waits through a sign-in by the mailed link, and is followed once', 
   await screen.findByText('With the new prices');
 
   await receiveLink('fourmost://settings');
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await tap('Sign out');
   await heading('Sign out?');
   await tap('Sign out');
   await type('Email', LOGIN.email);

@@ -1,8 +1,9 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createWidgets } from '../../apps/mobile/services/widgets/widgets';
 import { taskIn } from '../browser/matrix';
 import { MemoryStorage } from '../fakes/device/MemoryStorage';
+import { tap } from './gestures';
 import { renderApp } from './renderApp';
 
 test('the app group gets each snapshot, and no title outlives the sign-in', async () => {
@@ -11,7 +12,7 @@ test('the app group gets each snapshot, and no title outlives the sign-in', asyn
   const holds = (text: string) =>
     waitFor(() => expect(set).toHaveBeenLastCalledWith('snapshot', expect.stringContaining(text)));
 
-  const phone = await renderApp({
+  await renderApp({
     pro: true,
     intents: [taskIn('DO_NOW', 'Send the offer')],
     services: { widgets: createWidgets(new MemoryStorage()) },
@@ -19,9 +20,10 @@ test('the app group gets each snapshot, and no title outlives the sign-in', asyn
   await holds('Send the offer');
   expect(set.mock.contexts[0]).toMatchObject({ appGroup: 'group.app.fourmost' });
 
-  await phone.setOnline(false);
-  await phone.server.request('POST', '/auth/logout', phone.account);
-  await phone.setOnline(true);
+  await tap('Settings', 'tab');
+  await tap('Sign out');
+  await screen.findByRole('heading', { name: 'Sign out?' });
+  await tap('Sign out');
   await holds('Sign in');
   expect(set.mock.lastCall![1]).not.toContain('Send the offer');
   expect(reload).toHaveBeenCalledTimes(set.mock.calls.length);
