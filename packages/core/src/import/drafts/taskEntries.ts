@@ -34,8 +34,9 @@ export function taskEntries(
   const idOf = idMaker();
 
   function projectIdOf({ row, project }: TaskDraft) {
+    if (!project) return null;
     const key = likeness(project);
-    if (project && !projectIds.has(key)) {
+    if (!projectIds.has(key)) {
       const name = shortened(project, NAME_MAX, row, skipped);
       const intent = creating('project', deriveId('imported-project', key), { name });
       projectIds.set(key, intent.id);

@@ -53,5 +53,7 @@ export function twinFinder(account: AccountData, idsInFile: ReadonlySet<string>)
     }
   }
   return (entity: Entity, fields: Values) =>
-    hasTraits(entity) ? unmatched.get(keyOf(entity, fields))?.pop() : undefined;
+    hasTraits(entity) && unmatched.size > 0
+      ? unmatched.get(keyOf(entity, fields))?.pop()
+      : undefined;
 }

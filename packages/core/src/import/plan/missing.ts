@@ -9,11 +9,12 @@ import { likeness, nameOf, twinFinder } from './likeness';
 type Ids = ReadonlyMap<string, string>;
 
 /** Null if the record cannot be without a parent that is not coming. */
-function withAccountLinks({ entity, fields }: Intent, ids: Ids): Record<string, unknown> | null {
-  const linked = { ...fields };
+function withAccountLinks({ entity, fields }: Intent, ids: Ids): Values | null {
+  let linked = fields;
   for (const { field, targetId, onDelete } of linksIn(entity, fields)) {
-    linked[field] = ids.get(targetId) ?? null;
-    if (!linked[field] && onDelete === 'delete') return null;
+    const ownId = ids.get(targetId) ?? null;
+    if (!ownId && onDelete === 'delete') return null;
+    if (ownId !== targetId) linked = { ...linked, [field]: ownId };
   }
   return linked;
 }
@@ -66,12 +67,12 @@ export function missingFrom(account: AccountData, entries: readonly Entry[]) {
     } else if (!fields) {
       skip('unreadable');
     } else {
-      if (contactName) fields.contactId = contactIds.get(likeness(contactName)) ?? null;
-      if (contactName && !fields.contactId) skip('contact', contactName);
+      const contactId = contactName && contactIds.get(likeness(contactName));
+      if (contactName && !contactId) skip('contact', contactName);
       ids.set(id, id);
       (isImplied ? unneeded : added).add(id);
       unneeded.delete(fields.projectId);
-      intents.push({ ...intent, fields });
+      intents.push({ ...intent, fields: contactId ? { ...fields, contactId } : fields });
     }
   }
   return { intents: intents.filter(({ id }) => !unneeded.has(id)), skipped };
