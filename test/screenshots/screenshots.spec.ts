@@ -4,11 +4,14 @@ import { test } from '../browser/fixtures';
 import { allScenes, play } from '../scenes/scene';
 
 const RIPPLE_MS = 400;
+const THEMES = (['light', 'dark'] as const).filter(
+  (theme) => theme === (process.env.THEME ?? theme),
+);
 
 for (const scene of allScenes()) {
   test(scene.name, async ({ page, server, openApp, locale }, { project }) => {
     await play(scene, locale as Locale, { page, server, openApp });
-    for (const colorScheme of ['light', 'dark'] as const) {
+    for (const colorScheme of THEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(RIPPLE_MS);
       await page.screenshot({
