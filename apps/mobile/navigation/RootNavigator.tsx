@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { useLayout } from '../hooks/useLayout';
 import { useShortcuts } from '../hooks/useShortcuts';
-import { DETACHES_COVERED } from './covered';
+import { covered, DETACHES_COVERED } from './covered';
 import { Panes, type StackLayoutProps } from './Panes';
 import type { StackParams } from './params';
 import { isOpenTo, ROUTES } from './routes';
@@ -38,7 +38,6 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   return (
     <Stack.Navigator
       initialRouteName={home}
-      detachInactiveScreens={DETACHES_COVERED}
       layout={(props) => <StackLayout {...props} />}
       // The key makes a panel that is handed another record start afresh.
       screenLayout={({ route: { params }, navigation, children }) => (
@@ -49,7 +48,11 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           {children}
         </CrashGuard>
       )}
-      screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      screenOptions={({ navigation }) => ({
+        headerShown: false,
+        detachPreviousScreen: DETACHES_COVERED,
+        cardStyle: [styles.card, !DETACHES_COVERED && !navigation.isFocused() && covered],
+      })}
     >
       {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
       {routes.map(([name, { screen }]) => (
