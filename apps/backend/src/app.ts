@@ -26,9 +26,9 @@ export function createApp(context: Context) {
     .set('trust proxy', settings.TRUSTED_PROXIES)
     .disable('etag')
     .use(logRequests(logger), securityHeaders(settings))
-    .use('/api', allowApp, neverCache, compression(FAST_COMPRESSION), apiRoutes(context))
-    .use('/health', neverCache, healthRoutes(context))
-    .use('/.well-known', appLinkRoutes(settings));
+    .use('/api', allowApp, neverCache, compression(FAST_COMPRESSION), apiRoutes(context), notFound)
+    .use('/health', neverCache, healthRoutes(context), notFound)
+    .use('/.well-known', appLinkRoutes(settings), notFound);
   if (webRoot) app.use(compression(), webRoutes(webRoot));
   return app.use(notFound, handleErrors(logger));
 }

@@ -1,13 +1,22 @@
 // First, so that every schema is compiled: validation is much of what a long replay costs.
 import 'zod/compile';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import { createLogger } from './config/logger';
+import { checkMailer } from './config/mailer';
 import { readSettings } from './config/settings';
 import { storeVerifiers } from './services/billing/storeVerifiers';
 import { startServer } from './startServer';
 
 const logger = createLogger('info');
+
+function findWebApp() {
+  const root = path.resolve(__dirname, '../../mobile/dist');
+  if (existsSync(path.join(root, 'index.html'))) return root;
+  logger.warn('The web app is not built, so only the API is served. Run npm run build.');
+  return undefined;
+}
 
 async function main() {
   dotenv.config({ quiet: true });
@@ -16,13 +25,14 @@ async function main() {
   if (settings.PUBLIC_URL.startsWith('https:') && settings.TRUSTED_PROXIES === 0) {
     logger.warn('Set TRUSTED_PROXIES: behind a proxy, all users now share one sign-in limit.');
   }
-  const webRoot = path.resolve(__dirname, '../../mobile/dist');
   const server = await startServer({
     settings,
     logger,
-    webRoot,
+    webRoot: findWebApp(),
     verifiers: storeVerifiers(settings),
   });
+  // Not awaited: signed-in users need no mail, so an outage must not hold up the start.
+  void checkMailer(server.context);
 
   await new Promise((stop) => {
     process.once('SIGINT', stop).once('SIGTERM', stop);
@@ -34,8 +44,8 @@ async function main() {
 
 main().then(
   () => process.exit(0),
-  (error: NodeJS.ErrnoException) => {
-    process.stderr.write(`Fourmost cannot run. ${error.message || error.code}\n`);
+  (error: Error) => {
+    process.stderr.write(`Fourmost cannot run. ${error.message}\n`);
     process.exit(1);
   },
 );

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { createTransport } from 'nodemailer';
 import { createApp } from './app';
 import type { Context, ServerOptions } from './config/context';
 import { openDatabase } from './config/database';
+import { openMailer } from './config/mailer';
 import { migrate } from './migrations';
 import { sessionResumer } from './models/session.model';
 import { keepRecheckingPurchases } from './services/billing/recheck.service';
@@ -13,16 +13,12 @@ import { openLiveUpdates } from './sockets/sync.socket';
 const SHUTDOWN_GRACE_MS = 10_000;
 /** Longer than load balancers keep an idle connection, so that none reuses one as it closes. */
 const KEEP_ALIVE_MS = 65_000;
-const SMTP_TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 10_000, socketTimeout: 15_000 };
 
 /** Migrates, then listens. Production, development and tests all start here. */
 export async function startServer(options: ServerOptions) {
   const { settings, logger } = options;
   const db = openDatabase(settings, logger);
-  const mailer = createTransport(
-    { url: settings.SMTP_URL, ...SMTP_TIMEOUTS },
-    { from: settings.MAIL_FROM },
-  );
+  const mailer = openMailer(settings);
   const resumeSession = sessionResumer(db);
   const live = openLiveUpdates(options, resumeSession);
   const context: Context = { now: Date.now, ...options, db, mailer, live, resumeSession };

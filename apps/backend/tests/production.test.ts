@@ -182,5 +182,5 @@ test('a start that cannot work says why and exits', async () => {
   await expect(startWith({ SMTP_URL: '' })).rejects.toThrow(/Exit code 1.*SMTP_URL is missing/);
   await expect(
     startWith({ DATABASE_URL: siblingUrl(database.url, `${database.name}_gone`) }),
-  ).rejects.toThrow(/Exit code 1.*does not exist/);
+  ).rejects.toThrow(/Exit code 1.*DATABASE_URL.*does not exist/);
 });

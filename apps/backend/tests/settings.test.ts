@@ -7,10 +7,11 @@ const VALID = {
   PUBLIC_URL: 'https://fourmost.example/',
 };
 
-test('four settings are enough, and a blank one counts as unset', () => {
-  expect(readSettings({ ...VALID, PORT: '' })).toMatchObject({
+test('four settings are enough, spaces do not count, and a blank one is unset', () => {
+  expect(readSettings({ ...VALID, PORT: '', LOG_LEVEL: 'info ' })).toMatchObject({
     PUBLIC_URL: 'https://fourmost.example',
     PORT: 3001,
+    LOG_LEVEL: 'info',
     TRUSTED_PROXIES: 0,
   });
 });
@@ -26,6 +27,12 @@ test.each([
   ['PUBLIC_URL', 'fourmost.example', 'must be like https://fourmost.example'],
   ['PUBLIC_URL', 'https://fourmost.example/app', 'must have no path'],
   ['DATABASE_URL', 'mysql://root:secret@db', 'must start with postgresql://'],
+  [
+    'SMTP_URL',
+    'smtps://me:se/cret@mail.example',
+    'must be a URL, with its user and password percent-encoded',
+  ],
+  ['LOG_LEVEL', 'debug', 'must be error, warn, info or http'],
   ['PORT', 'eighty', 'must be a whole number from 1 to 65535'],
 ])('%s=%s is refused without being repeated', (name, value, problem) => {
   expect(() => readSettings({ ...VALID, [name]: value })).toThrow(

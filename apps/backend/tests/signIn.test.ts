@@ -8,8 +8,8 @@ import { createRateLimiter } from '../src/services/rateLimit.service';
 const server = serverForTests({ settings: { TRUSTED_PROXIES: '1' } });
 
 let clientCount = 0;
-function newClient(target = server) {
-  const headers = { 'x-forwarded-for': `192.0.2.${++clientCount}` };
+function newClient(target = server, address = `192.0.2.${++clientCount}`) {
+  const headers = { 'x-forwarded-for': address };
   return (route: string, body: object) =>
     target.request('POST', `/auth/${route}`, { body, headers });
 }
@@ -112,13 +112,48 @@ test('strangers who use up every limit on an address do not lock its owner out',
   expect((await home('verify', { email, code })).status).toBe(200);
 });
 
-test('a mail outage is reported, stores no code and costs none of the five mails', async () => {
-  const [post, email] = [newClient(), newEmail()];
-  const outage = jest.spyOn(server.context.mailer, 'sendMail').mockRejectedValue(new Error('Down'));
-  expect(statusesOf(await times(5, () => post('link', { email })))).toEqual(Array(5).fill(503));
-  expect(await server.db('sign_in_codes').where({ email })).toEqual([]);
-  outage.mockRestore();
-  expect((await post('link', { email })).status).toBe(200);
+const failMail = (error: object) =>
+  jest.spyOn(server.context.mailer, 'sendMail').mockRejectedValue(error);
+
+test.each([
+  ['down', { code: 'ESOCKET' }],
+  ['busy', { command: 'CONN', responseCode: 421, response: '421 4.3.2 Try later' }],
+  ['no relay', { command: 'RCPT TO', responseCode: 550, response: '550 5.7.1 Relaying denied' }],
+])(
+  'a mail server that is %s stores no code and costs none of the five mails',
+  async (_name, error) => {
+    const [post, email] = [newClient(), newEmail()];
+    const outage = failMail(error);
+    expect(statusesOf(await times(5, () => post('link', { email })))).toEqual(Array(5).fill(503));
+    expect(await server.db('sign_in_codes').where({ email })).toEqual([]);
+    outage.mockRestore();
+    expect((await post('link', { email })).status).toBe(200);
+  },
+);
+
+test('an address that the mail server does not know is a wrong address, not an outage', async () => {
+  failMail({ command: 'RCPT TO', responseCode: 550, response: '550 5.1.2 Domain not found' });
+  const { status, body } = await newClient()('link', { email: 'aino@example.con' });
+  expect([status, body.error.details.fields]).toEqual([400, { email: { kind: 'invalidEmail' } }]);
+});
+
+test('a password is the same however a keyboard composes its letters', async () => {
+  const [post, email, password] = [newClient(), newEmail(), 'hämäläinen'];
+  await post('link', { email });
+  const { code } = server.lastMailTo(email);
+  await post('verify', { email, code, password: password.normalize('NFD') });
+  for (const form of ['NFC', 'NFD'])
+    expect((await post('login', { email, password: password.normalize(form) })).status).toBe(200);
+});
+
+test.each([
+  ['2001:db8:0:1::1', '2001:DB8:0:1:a:b:c:d', '2001:db8:0:2::1'],
+  ['::ffff:198.51.100.1', '198.51.100.1', '::ffff:198.51.100.2'],
+])('%s shares its limit with %s, and not with %s', async (guesser, same, other) => {
+  const { email, password } = await server.createAccount();
+  await times(10, () => newClient(server, guesser)('login', { email, password: 'guess' }));
+  expect((await newClient(server, same)('login', { email, password })).status).toBe(429);
+  expect((await newClient(server, other)('login', { email, password })).status).toBe(200);
 });
 
 test('a token lasts until it has gone unused for 90 days', async () => {

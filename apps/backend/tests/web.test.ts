@@ -35,8 +35,9 @@ test('hashed files are cached for good, and the service worker is not', async ()
   await get('/sw.js').expect('Cache-Control', 'no-cache').expect(200);
 });
 
-test.each(['/_expo/static/js/web/gone.js', '/api/nothing'])('%s is NOT_FOUND', (address) =>
-  get(address).expect(404, /NOT_FOUND/),
+test.each(['/_expo/static/js/web/gone.js', '/api/nothing', '/health/x', '/.well-known/x'])(
+  '%s is NOT_FOUND',
+  (address) => get(address).expect(404, /NOT_FOUND/),
 );
 
 test('the page runs only its own scripts, calls only us and the AI providers, and keeps its opener', async () => {
@@ -57,6 +58,7 @@ test('the API is never cached, and answers only the origins that it was given', 
   expect(await from('http://phone.test:8081')).toMatchObject({
     'access-control-allow-origin': 'http://phone.test:8081',
     'cache-control': 'no-store',
+    'www-authenticate': 'Bearer',
   });
   expect(await from('https://other.test')).not.toHaveProperty('access-control-allow-origin');
 });

@@ -22,14 +22,21 @@ function wholeNumber(min: number, max: number) {
 const serverSettings = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
   DATABASE_POOL_SIZE: wholeNumber(1, 200).default(10),
-  SMTP_URL: required.regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
+  SMTP_URL: required
+    .regex(/^smtps?:\/\/./, { error: 'must start with smtp:// or smtps://', abort: true })
+    .refine(
+      (text) => URL.canParse(text),
+      'must be a URL, with its user and password percent-encoded',
+    ),
   MAIL_FROM: required.includes('@', 'must hold a mail address'),
   PUBLIC_URL: publicUrl,
   HOST: z.string().optional(),
   PORT: wholeNumber(1, 65_535).default(3001),
   /** How many proxies stand in front. Rate limits go by the address that the outermost saw. */
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
+  LOG_LEVEL: z
+    .enum(['error', 'warn', 'info', 'http'], 'must be error, warn, info or http')
+    .default('http'),
 });
 
 const settingsSchema = z
@@ -46,7 +53,10 @@ export type Environment = Record<string, string | undefined>;
 
 /** Names every wrong setting at once, and never its value. A blank one counts as unset. */
 export function readSettings(environment: Environment): Settings {
-  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
   const parsed = settingsSchema.safeParse(Object.fromEntries(given));
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);

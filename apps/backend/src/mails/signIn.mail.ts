@@ -35,6 +35,8 @@ export function signInMail({ email, code, locale, publicUrl }: SignInMail): Send
   return {
     to: { name: '', address: email },
     subject,
+    // Keeps out-of-office replies, which may quote the code, from being sent back.
+    headers: { 'Auto-Submitted': 'auto-generated' },
     text: [enterCode, code, `${open}: ${link}`, `${expiry} ${notYou}`].join('\n\n'),
     html: `<!doctype html>
 <html lang="${locale}">

@@ -9,8 +9,10 @@ export const notFound: RequestHandler = () => {
 function codedError(thrown: unknown) {
   if (thrown instanceof Refusal) return thrown.error;
   // Express's parsers mark what the client did wrong; its router throws URIError for a bad path.
-  const { expose, status } = Object(thrown) as { expose?: boolean; status?: number };
-  if (expose && status === ERRORS.TOO_LARGE.status) return apiError('TOO_LARGE');
+  const { expose, type } = Object(thrown) as { expose?: boolean; type?: string };
+  if (type === 'entity.too.large') return apiError('TOO_LARGE');
+  if (type === 'entity.parse.failed')
+    return apiError('INVALID', { fields: { body: { kind: 'invalid' } } });
   return apiError(expose || thrown instanceof URIError ? 'INVALID' : 'INTERNAL');
 }
 
@@ -23,6 +25,7 @@ export const handleErrors =
 
     const retryAfter = error.details?.retryAfterSeconds;
     if (retryAfter) response.set('Retry-After', String(retryAfter));
+    if (error.code === 'UNAUTHENTICATED') response.set('WWW-Authenticate', 'Bearer');
     const body: ApiReply<never> = { success: false, error };
     response.status(ERRORS[error.code].status).json(body);
   };

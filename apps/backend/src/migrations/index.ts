@@ -18,10 +18,16 @@ const migrationSource: Knex.MigrationSource<[string, Knex.Migration]> = {
   getMigration: async ([, migration]) => migration,
 };
 
-export const migrate = (db: Knex) =>
-  db.transaction(async (trx) => {
-    // Knex's own lock fails a second instance that starts at the same time. This makes it wait.
-    await trx.raw(`select pg_advisory_xact_lock(hashtext('fourmost migrations'))`);
-    // During a rolling release, an older instance meets migrations that it does not know.
-    await trx.migrate.latest({ migrationSource, disableMigrationsListValidation: true });
-  });
+export async function migrate(db: Knex) {
+  try {
+    await db.transaction(async (trx) => {
+      // Knex's own lock fails a second instance that starts at the same time. This makes it wait.
+      await trx.raw(`select pg_advisory_xact_lock(hashtext('fourmost migrations'))`);
+      // During a rolling release, an older instance meets migrations that it does not know.
+      await trx.migrate.latest({ migrationSource, disableMigrationsListValidation: true });
+    });
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`The database at DATABASE_URL cannot be used: ${message || code}`, { cause });
+  }
+}

@@ -3,7 +3,6 @@ import { Router } from 'express';
 import type { Context } from '../config/context';
 import { authenticate } from '../middlewares/auth.middleware';
 import { jsonBody } from '../middlewares/body.middleware';
-import { notFound } from '../middlewares/error.middleware';
 import { accountRoutes } from './account.routes';
 import { authRoutes } from './auth.routes';
 import { billingRoutes } from './billing.routes';
@@ -22,5 +21,5 @@ export function apiRoutes(context: Context) {
   for (const entity of ITEM_ENTITIES) {
     api.use(`/${ENTITIES[entity].plural}`, signedIn, itemRoutes(context, entity));
   }
-  return api.use(notFound);
+  return api;
 }

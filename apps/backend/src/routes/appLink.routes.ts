@@ -1,7 +1,6 @@
 import { Router } from 'express';
 import type { z } from 'zod';
 import type { appLinkSettings } from '../config/appLink.settings';
-import { notFound } from '../middlewares/error.middleware';
 
 type AppLinkSettings = z.output<typeof appLinkSettings> & { STORE_APP_ID: string };
 
@@ -30,9 +29,8 @@ export function appLinkRoutes({
   ];
 
   const router = Router();
-  const files = { 'apple-app-site-association': apple, 'assetlinks.json': android };
-  for (const [name, content] of Object.entries(files)) {
-    router.get(`/${name}`, content ? (_request, response) => response.json(content) : notFound);
-  }
+  if (apple)
+    router.get('/apple-app-site-association', (_request, response) => response.json(apple));
+  if (android) router.get('/assetlinks.json', (_request, response) => response.json(android));
   return router;
 }

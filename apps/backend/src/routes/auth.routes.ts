@@ -6,13 +6,14 @@ import { authenticate, sessionOf } from '../middlewares/auth.middleware';
 import { jsonBody } from '../middlewares/body.middleware';
 import { signOut } from '../services/account.service';
 import { createAuthService } from '../services/auth.service';
+import { networkOf } from '../utils/networkOf';
 import { reply } from '../utils/reply';
 
 /** Hands `act` the parsed body and the caller's network address. */
 const handle =
   <T>(schema: z.ZodType<T>, act: (request: T & { address: string }) => unknown): RequestHandler =>
-  async ({ body, ip = '' }, response) => {
-    reply(response, await act({ ...parseOrRefuse(schema, body), address: ip }));
+  async ({ body, ip }, response) => {
+    reply(response, await act({ ...parseOrRefuse(schema, body), address: networkOf(ip) }));
   };
 
 export function authRoutes(context: Context) {

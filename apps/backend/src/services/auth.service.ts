@@ -7,6 +7,7 @@ import {
 } from '@fourmost/core';
 import type { Context } from '../config/context';
 import type { Database } from '../config/database';
+import { describeMailError, isUnknownRecipient } from '../config/mailer';
 import { signInMail } from '../mails/signIn.mail';
 import { isKnownClient, rememberClient, type Caller } from '../models/knownClient.model';
 import { createSession, deleteSessions } from '../models/session.model';
@@ -43,11 +44,12 @@ export function createAuthService({ db, mailer, live, logger, settings }: Contex
     try {
       await mailer.sendMail(signInMail({ email, code, locale, publicUrl: settings.PUBLIC_URL }));
     } catch (error) {
-      // Not the message: the mail server's own words may quote the address.
-      const { code: cause, responseCode } = error as { code?: string; responseCode?: number };
-      logger.error('A sign-in mail could not be sent.', { cause, responseCode });
+      if (isUnknownRecipient(error)) {
+        throw new Refusal('INVALID', { fields: { email: { kind: 'invalidEmail' } } });
+      }
+      logger.error('A sign-in mail could not be sent.', describeMailError(error));
       // An outage must not cost the user their mails for the hour.
-      if (!responseCode) await mails.refund(request);
+      await mails.refund(request);
       throw new Refusal('UNAVAILABLE');
     }
     await storeCode(db, email, codeHash);

@@ -5,11 +5,12 @@ import bcrypt from 'bcrypt';
 
 const BCRYPT_COST = 12;
 
-export const hashPassword = (password: string) => bcrypt.hash(password, BCRYPT_COST);
+// Passwords are normalised, because one keyboard types ä as one code point and another as two.
+export const hashPassword = (password: string) => bcrypt.hash(password.normalize(), BCRYPT_COST);
 
 /** Takes as long without a hash as with one, so that timing tells nobody who has an account. */
 export async function matchesPassword(password: string, hash: string | null | undefined) {
-  if (hash && fitsPasswordLimit(password)) return bcrypt.compare(password, hash);
+  if (hash && fitsPasswordLimit(password)) return bcrypt.compare(password.normalize(), hash);
   await hashPassword(password);
   return false;
 }
