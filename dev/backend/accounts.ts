@@ -33,7 +33,7 @@ export async function applyIntents(context: Context, userId: string, intents: re
     const edits = intents
       .slice(start, start + MAX_EDITS_PER_REQUEST)
       .map((intent) => ({ ...intent, editId: randomUUID(), updatedAt: sentAt, seen }));
-    const request = { userId, deviceId, sentAt, cursor: null, edits };
+    const request = { userId, deviceId, sentAt, receivedAt: context.now(), cursor: null, edits };
     const { outcome } = await replayEdits(context, request);
     outcome.results.forEach(({ error }, index) => {
       if (error) throw new Error(`Refused: ${JSON.stringify({ error, edit: edits[index] })}`);

@@ -9,7 +9,9 @@ import { sessionResumer } from './models/session.model';
 import { keepRecheckingPurchases } from './services/billing/recheck.service';
 import { pruneHourly } from './services/pruning.service';
 import { openLiveUpdates } from './sockets/sync.socket';
+import { limitConcurrency } from './utils/limitConcurrency';
 
+const TURNS_PER_ACCOUNT = 2;
 const SHUTDOWN_GRACE_MS = 10_000;
 /** Longer than load balancers keep an idle connection, so that none reuses one as it closes. */
 const KEEP_ALIVE_MS = 65_000;
@@ -21,7 +23,15 @@ export async function startServer(options: ServerOptions) {
   const mailer = openMailer(settings);
   const resumeSession = sessionResumer(db);
   const live = openLiveUpdates(options, resumeSession);
-  const context: Context = { now: Date.now, ...options, db, mailer, live, resumeSession };
+  const context: Context = {
+    now: Date.now,
+    ...options,
+    db,
+    mailer,
+    live,
+    resumeSession,
+    inAccountTurn: limitConcurrency(TURNS_PER_ACCOUNT),
+  };
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
   live.attach(server);
   const stopPruning = pruneHourly(context);

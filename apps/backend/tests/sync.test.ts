@@ -141,11 +141,10 @@ describe('the cost of a sync', () => {
         (await db.raw('select sum(seq_tup_read + idx_tup_fetch) from pg_stat_xact_user_tables'))
           .rows[0].sum;
       const before = await readSoFar();
-      await synchronize(
-        { ...server.context, db },
-        await readAccount(db, user.id),
-        syncBody(user, { cursor: page.cursor, edits }),
-      );
+      await synchronize({ ...server.context, db }, await readAccount(db, user.id), {
+        ...syncBody(user, { cursor: page.cursor, edits }),
+        receivedAt: Date.now(),
+      });
       await listItems(db, user.id, 'task', { limit: 10 });
       return (await readSoFar()) - before;
     });

@@ -2,6 +2,7 @@ import type { Transporter } from 'nodemailer';
 import type { ResumeSession } from '../models/session.model';
 import type { Verifiers } from '../services/billing/verifier';
 import type { LiveUpdates } from '../sockets/sync.socket';
+import type { InTurn } from '../utils/limitConcurrency';
 import type { Database } from './database';
 import type { Logger } from './logger';
 import type { MailboxOptions } from './mailbox.config';
@@ -27,5 +28,7 @@ export interface Context extends ServerOptions {
   mailer: Transporter;
   live: LiveUpdates;
   resumeSession: ResumeSession;
+  /** For work that can wait for an account's lock or fill memory: one account must not stall all. */
+  inAccountTurn: InTurn;
   now: () => number;
 }

@@ -52,7 +52,11 @@ export async function up(db: Knex) {
 }
 
 export async function down(db: Knex) {
-  await db.raw(
-    'drop table socket_io_attachments, rate_limits, sign_in_codes, known_clients, sessions, users',
-  );
+  await db.schema
+    .dropTable('socket_io_attachments')
+    .dropTable('rate_limits')
+    .dropTable('sign_in_codes')
+    .dropTable('known_clients')
+    .dropTable('sessions')
+    .dropTable('users');
 }

@@ -9,10 +9,12 @@ const owner = (table: Table) =>
 function item(db: Knex, table: Table, ...required: string[]) {
   owner(table);
   table.uuid('id').notNullable();
+  // The account version that last wrote the row, and the row's size in a page of changes.
   table.bigint('version').notNullable();
   table.integer('bytes').notNullable();
   table.timestamps();
   table.timestamp('deleted_at');
+  // When and by which device each field was last written.
   table.json('stamps').notNullable();
   table.primary(['user_id', 'id']);
   // Every row meets the predicate. It keeps the index to queries that repeat it: for a lookup by
@@ -110,7 +112,14 @@ export async function up(db: Knex) {
 }
 
 export async function down(db: Knex) {
-  await db.raw(
-    'drop table receipts, versions, suggestions, activities, notes, steps, tasks, contacts, projects',
-  );
+  await db.schema
+    .dropTable('receipts')
+    .dropTable('versions')
+    .dropTable('suggestions')
+    .dropTable('activities')
+    .dropTable('notes')
+    .dropTable('steps')
+    .dropTable('tasks')
+    .dropTable('contacts')
+    .dropTable('projects');
 }

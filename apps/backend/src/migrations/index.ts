@@ -1,4 +1,5 @@
 import type { Knex } from 'knex';
+import { withDefaultPlanning } from '../config/database';
 import * as accounts from './001_accounts';
 import * as items from './002_items';
 import * as purchases from './003_purchases';
@@ -20,7 +21,7 @@ const migrationSource: Knex.MigrationSource<[string, Knex.Migration]> = {
 
 export async function migrate(db: Knex) {
   try {
-    await db.transaction(async (trx) => {
+    await withDefaultPlanning(db, async (trx) => {
       // Knex's own lock fails a second instance that starts at the same time. This makes it wait.
       await trx.raw(`select pg_advisory_xact_lock(hashtext('fourmost migrations'))`);
       // During a rolling release, an older instance meets migrations that it does not know.

@@ -1,7 +1,8 @@
 import { ITEM_ENTITIES, Refusal } from '@fourmost/core';
 import { PAGE_BYTES } from '@fourmost/core/protocol';
 import { queryPrepared, type Database } from '../config/database';
-import { IN_LIMITED_QUADRANTS, TABLES, jsonArray } from './columns';
+import { jsonArray } from './json';
+import { IN_LIMITED_QUADRANTS, TABLES } from './tables';
 import { ACCOUNT, type Account } from './user.model';
 
 /** No change is shorter than a tombstone's hundred bytes, so this many rows fill any page. */

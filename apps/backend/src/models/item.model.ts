@@ -1,6 +1,7 @@
 import { Refusal, type ItemEntity } from '@fourmost/core';
 import { queryPrepared, type Database } from '../config/database';
-import { TABLES, boundedText, jsonArray } from './columns';
+import { boundedText, jsonArray } from './json';
+import { TABLES } from './tables';
 
 const selectLive = (entity: ItemEntity) => `
   select ${TABLES[entity].selection} from ${TABLES[entity].name}

@@ -4,7 +4,6 @@ import type { SignedInDevice } from '@fourmost/core';
 import { queryPrepared, type Database } from '../config/database';
 import { batched } from '../utils/batched';
 import { digest } from '../utils/digest';
-import { instantOf } from './columns';
 import { ACCOUNT, type Account } from './user.model';
 
 /** One signed-in device, with its account as the request found it. */
@@ -20,12 +19,6 @@ const FIND = `
     from sessions join users on users.id = user_id
     where token_hash = hash and ${IS_LIVE} limit 1
   ) found`;
-
-const LIST = `
-  select id, device_name as name, ${instantOf('last_used_at')} as "lastUsedAt",
-    id = :id as "isCurrent"
-  from sessions where user_id = :userId and ${IS_LIVE}
-  order by "isCurrent" desc, last_used_at desc`;
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(db: Database, userId: string, deviceName?: string) {
@@ -57,8 +50,25 @@ export function sessionResumer(db: Database): ResumeSession {
   };
 }
 
-export const listDevices = (db: Database, { id, user }: Session) =>
-  queryPrepared<SignedInDevice>(db, LIST, { id, userId: user.id });
+/** The caller's own device first, then the most recently used. */
+export async function listDevices(db: Database, current: Session): Promise<SignedInDevice[]> {
+  const devices = await db('sessions')
+    .where({ user_id: current.user.id })
+    .whereRaw(IS_LIVE)
+    .orderByRaw('id = ? desc', current.id)
+    .orderBy('last_used_at', 'desc')
+    .select<{ id: string; name: string | null; usedAt: Date }[]>(
+      'id',
+      'device_name as name',
+      'last_used_at as usedAt',
+    );
+  return devices.map(({ id, name, usedAt }) => ({
+    id,
+    name,
+    lastUsedAt: usedAt.toISOString(),
+    isCurrent: id === current.id,
+  }));
+}
 
 /** Deletes one of the user's sessions, or all of them, and returns the ids that went. */
 export async function deleteSessions(db: Database, userId: string, id?: string) {

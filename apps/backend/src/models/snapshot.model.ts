@@ -6,7 +6,8 @@ import {
   type Row,
 } from '@fourmost/core';
 import { queryPrepared, type Database } from '../config/database';
-import { IN_LIMITED_QUADRANTS, TABLES, boundedText, columnOf, jsonArray } from './columns';
+import { boundedText, jsonArray } from './json';
+import { IN_LIMITED_QUADRANTS, TABLES, columnOf } from './tables';
 import { ACCOUNT, type Account } from './user.model';
 
 /** The rows of `entity` whose `field` holds one of `ids`. */

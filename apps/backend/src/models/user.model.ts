@@ -1,7 +1,7 @@
 import { DO_NOW_LIMIT, Refusal, type Locale, type User } from '@fourmost/core';
 import type { Head } from '@fourmost/core/protocol';
-import { queryPrepared, type Database } from '../config/database';
-import { instantOf } from './columns';
+import type { Database } from '../config/database';
+import { instantOf } from './json';
 
 export interface Account {
   user: User;
@@ -18,8 +18,9 @@ export const ACCOUNT = `
   json_build_object('version', users.version, 'token', version_token) as head`;
 
 export async function readAccount(db: Database, userId: string) {
-  const sql = `select ${ACCOUNT} from users where id = :userId`;
-  const [account] = await queryPrepared<Account>(db, sql, { userId });
+  const account = await db('users')
+    .where({ id: userId })
+    .first<Account | undefined>(db.raw(ACCOUNT));
   if (!account) throw new Refusal('UNAUTHENTICATED');
   return account;
 }
@@ -67,3 +68,11 @@ export async function upsertUser(db: Database, { email, locale, passwordHash }: 
     .returning('id');
   return user.id as string;
 }
+
+export const findUsers = (db: Database, ids: string[]) =>
+  db('users').whereIn('id', ids).select<Pick<User, 'id' | 'email'>[]>('id', 'email');
+
+export const storeProUntil = (db: Database, id: string, proUntil: string | null) =>
+  db('users').where({ id }).update({ pro_until: proUntil });
+
+export const deleteUser = (db: Database, id: string) => db('users').where({ id }).delete();

@@ -1,25 +1,8 @@
-import { parseOrRefuse } from '@fourmost/core';
-import { purchaseRequest } from '@fourmost/core/billing';
 import { Router } from 'express';
 import type { Context } from '../config/context';
-import { sessionOf } from '../middlewares/auth.middleware';
-import { claimPurchase, readBillingStatus } from '../services/billing/purchase.service';
-import { createRateLimiter } from '../services/rateLimit.service';
-import { reply } from '../utils/reply';
-
-/** Each claim spends some of the quota that the store allows for all accounts together. */
-const CLAIMS = { name: 'purchases', points: 60, seconds: 3600 };
+import { billingController } from '../controllers/billing.controller';
 
 export function billingRoutes(context: Context) {
-  const claims = createRateLimiter(context.db, CLAIMS);
-  return Router()
-    .get('/', async (_request, response) => {
-      reply(response, await readBillingStatus(context, sessionOf(response).user));
-    })
-    .post('/purchases', async ({ body }, response) => {
-      const request = parseOrRefuse(purchaseRequest, body);
-      const { id } = sessionOf(response).user;
-      await claims.consume(id);
-      reply(response, await claimPurchase(context, id, request));
-    });
+  const billing = billingController(context);
+  return Router().get('/', billing.readStatus).post('/purchases', billing.claim);
 }

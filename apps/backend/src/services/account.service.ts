@@ -3,7 +3,7 @@ import type { Context } from '../config/context';
 import type { Database } from '../config/database';
 import { deleteSessions } from '../models/session.model';
 import { deleteCodes } from '../models/signInCode.model';
-import { readAccount, withAccountLocked } from '../models/user.model';
+import { deleteUser, readAccount, storeProUntil, withAccountLocked } from '../models/user.model';
 import { headAfter, writeVersion } from '../models/version.model';
 
 /**
@@ -20,7 +20,8 @@ export async function setProUntil(
     const before = await readAccount(trx, userId);
     if (before.user.proUntil === proUntil) return before;
 
-    await trx('users').where({ id: userId }).update({ pro_until: proUntil });
+    await storeProUntil(trx, userId, proUntil);
+    // A new version, so that an edit which was judged by the old date is judged again.
     const base = before.head;
     await writeVersion(trx, { userId, base, head: headAfter(base, now()) });
     return readAccount(trx, userId);
@@ -40,7 +41,7 @@ export async function deleteAccount({ db, live }: Context, { id, email }: User) 
   const revoked = await db.transaction(async (trx) => {
     await deleteCodes(trx, email);
     const sessionIds = await deleteSessions(trx, id);
-    await trx('users').where({ id }).delete();
+    await deleteUser(trx, id);
     return sessionIds;
   });
   live.disconnect(revoked);

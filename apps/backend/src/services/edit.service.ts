@@ -8,6 +8,11 @@ import { withAccountLocked } from '../models/user.model';
 import { headAfter, writeVersion, type WrittenRow } from '../models/version.model';
 import { SnapshotSource } from './SnapshotSource';
 
+/** Edits are dated from when their request arrived, so that a wait does not make them newer. */
+export interface ReceivedSync extends SyncRequest {
+  receivedAt: number;
+}
+
 interface Outcome {
   rows: Row[];
   receipts?: EditResult[];
@@ -16,6 +21,7 @@ interface Outcome {
 interface Work<T extends Outcome> {
   userId: string;
   edits: readonly Edit[];
+  now: number;
   /** Absent for a CRUD write, which has no receipt and no clock to correct. */
   device?: { id: string; seen: number; sentAt: number };
   /** Must be pure: it may run more than once. */
@@ -27,8 +33,9 @@ function withChange(row: Row): WrittenRow {
   return { row, change: JSON.stringify({ entity, id, deletedAt, record }) };
 }
 
-async function decide<T extends Outcome>(db: Database, work: Work<T>, now: number) {
-  const { userId, edits, device } = work;
+/** Runs the rules on a snapshot, and again on a wider one until it held all that they asked for. */
+async function decide<T extends Outcome>(db: Database, work: Work<T>) {
+  const { userId, edits, now, device } = work;
   const source = new SnapshotSource(edits);
   const editIds = device ? edits.map((edit) => edit.editId) : [];
   const sender = { userId, deviceId: device?.id ?? null, now, sentAt: device?.sentAt ?? now };
@@ -41,8 +48,9 @@ async function decide<T extends Outcome>(db: Database, work: Work<T>, now: numbe
   }
 }
 
-async function attempt<T extends Outcome>(db: Database, work: Work<T>, now: number) {
-  const decision = await decide(db, work, now);
+/** Not settled if another writer moved the account between the read and the write. */
+async function attempt<T extends Outcome>(db: Database, work: Work<T>) {
+  const decision = await decide(db, work);
   const { outcome, base, head } = decision;
   const { receipts = [] } = outcome;
   const written = outcome.rows.map(withChange);
@@ -57,22 +65,22 @@ async function attempt<T extends Outcome>(db: Database, work: Work<T>, now: numb
  * One read and one write when the account has a single writer, as it nearly always does. If
  * another got in between, nothing was written, and the work is done again under the account's lock.
  */
-async function commit<T extends Outcome>(context: Context, work: Work<T>) {
-  const { db, live } = context;
-  const now = context.now();
-  const first = await attempt(db, work, now);
+async function commit<T extends Outcome>({ db, live }: Context, work: Work<T>) {
+  const first = await attempt(db, work);
   const result = first.isSettled
     ? first
-    : await withAccountLocked(db, work.userId, (trx) => attempt(trx, work, now));
+    : await withAccountLocked(db, work.userId, (trx) => attempt(trx, work));
   if (result.written.length > 0) live.hint(work.userId, result.head.version);
   return result;
 }
 
-export function replayEdits(context: Context, { userId, deviceId, sentAt, edits }: SyncRequest) {
+export function replayEdits(context: Context, request: ReceivedSync) {
+  const { userId, deviceId, sentAt, receivedAt, edits } = request;
   const seen = Math.max(0, ...edits.map((edit) => edit.seen ?? 0));
   return commit(context, {
     userId,
     edits,
+    now: receivedAt,
     device: { id: deviceId, seen, sentAt: Date.parse(sentAt) },
     apply(source, batch, receipts) {
       const recorded = new Map(receipts.map((receipt) => [receipt.editId, receipt]));
@@ -83,11 +91,11 @@ export function replayEdits(context: Context, { userId, deviceId, sentAt, edits 
 
 /** Returns the record as it now is, or null after a delete. */
 export async function writeRecord(context: Context, userId: string, write: CrudWrite) {
-  const edit = crudEdit(write, context.now(), randomUUID);
-  const { outcome } = await commit(context, {
-    userId,
-    edits: [edit],
-    apply: (source, batch) => applyCrudEdit(source, edit, batch),
-  });
+  const now = context.now();
+  const edit = crudEdit(write, now, randomUUID);
+  const apply = (source: RowSource, batch: Batch) => applyCrudEdit(source, edit, batch);
+  const { outcome } = await context.inAccountTurn(userId, () =>
+    commit(context, { userId, edits: [edit], now, apply }),
+  );
   return outcome.record;
 }

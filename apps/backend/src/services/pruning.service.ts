@@ -1,11 +1,11 @@
 import type { Context } from '../config/context';
-import type { Database } from '../config/database';
+import { withDefaultPlanning, type Database } from '../config/database';
 import { describeError } from '../config/logger';
 import { pruneKnownClients } from '../models/knownClient.model';
 import { pruneOAuthStates } from '../models/mailbox.model';
+import { pruneReceipts } from '../models/receipt.model';
 import { pruneSessions } from '../models/session.model';
 import { pruneCodes } from '../models/signInCode.model';
-import { pruneReceipts } from '../models/version.model';
 import { pruneRateLimits } from './rateLimit.service';
 
 const HOUR_MS = 3_600_000;
@@ -21,7 +21,7 @@ const PRUNERS = [
 
 /** Deletes only rows that no request can need again, so any instance may run it at any time. */
 export async function prune(db: Database) {
-  for (const pruner of PRUNERS) await pruner(db);
+  for (const pruner of PRUNERS) await withDefaultPlanning(db, pruner);
 }
 
 /** Returns the function that stops it. */

@@ -1,11 +1,11 @@
-import { Refusal, type EditResult, type SyncRequest, type User } from '@fourmost/core';
+import { Refusal, type EditResult, type User } from '@fourmost/core';
 import { pageEnd, pageMarks, parseCursor, type Cursor, type Head } from '@fourmost/core/protocol';
 import type { Context } from '../config/context';
 import type { Database } from '../config/database';
 import { readChanges, readVersionSizes } from '../models/change.model';
 import type { Account } from '../models/user.model';
 import { hasVersion } from '../models/version.model';
-import { replayEdits } from './edit.service';
+import { replayEdits, type ReceivedSync } from './edit.service';
 
 /** Where every account begins, before its first version. */
 const START: Cursor = { position: 0, version: 0, token: 0 };
@@ -30,7 +30,7 @@ function formatReply(results: EditResult[], { user, head, end, changes }: Page) 
 }
 
 /** Applies a device's edits, and returns a `SyncReply` as JSON text. */
-export async function synchronize(context: Context, account: Account, request: SyncRequest) {
+export async function synchronize(context: Context, account: Account, request: ReceivedSync) {
   const { db } = context;
   const { userId } = request;
   const cursor = request.cursor === null ? START : parseCursor(request.cursor);

@@ -1,17 +1,21 @@
-/** Returns a function that runs at most `slots` pieces of work at a time, in order of arrival. */
-export function limitConcurrency(slots: number) {
-  const waiting: (() => void)[] = [];
-  let free = slots;
+export type InTurn = <T>(key: string, work: () => Promise<T>) => Promise<T>;
 
-  return async <T>(work: () => Promise<T>) => {
-    if (free > 0) free -= 1;
-    else await new Promise<void>((admit) => waiting.push(admit));
+/** Runs at most `slots` pieces of work at a time for each key, in order of arrival. */
+export function limitConcurrency(slots: number): InTurn {
+  const lines = new Map<string, { running: number; waiting: (() => void)[] }>();
+
+  return async (key, work) => {
+    const line = lines.get(key) ?? { running: 0, waiting: [] };
+    lines.set(key, line);
+    if (line.running < slots) line.running += 1;
+    else await new Promise<void>((admit) => line.waiting.push(admit));
     try {
       return await work();
     } finally {
-      const admitNext = waiting.shift();
+      const admitNext = line.waiting.shift();
       if (admitNext) admitNext();
-      else free += 1;
+      else line.running -= 1;
+      if (line.running === 0) lines.delete(key);
     }
   };
 }

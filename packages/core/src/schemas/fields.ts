@@ -62,3 +62,9 @@ export const wholeNumber = (min: number, max: number) =>
     error: 'outOfRange',
     params: { min, max },
   });
+
+/** Counted first, so that an oversized list is not checked item by item. */
+export const list = <T extends z.ZodType>(item: T, max: number) =>
+  z
+    .custom<z.input<T>[]>((value) => Array.isArray(value) && value.length <= max)
+    .pipe(z.array(item));

@@ -9,6 +9,7 @@ import {
   id,
   instant,
   line,
+  list,
   longText,
   orBlank,
   requiredLine,
@@ -19,7 +20,7 @@ export const repeatRule = z.object({
   unit: z.enum(['day', 'week', 'month', 'year']),
   interval: wholeNumber(1, 999),
   /** For weeks: 1 is Monday and 7 is Sunday. Empty means the weekday that it counts from. */
-  weekdays: z.array(wholeNumber(1, 7)).max(7),
+  weekdays: list(wholeNumber(1, 7), 7),
   /** For months and years: the day to return to after a shorter month. */
   monthDay: wholeNumber(1, 31).nullable(),
   from: z.enum(['due', 'completion']),

@@ -8,6 +8,7 @@ import {
   readProUntil,
   savePurchase,
 } from '../../models/purchase.model';
+import { findUsers } from '../../models/user.model';
 import { setProUntil } from '../account.service';
 import { purchaseRefused, type StoreReport } from './verifier';
 
@@ -39,7 +40,7 @@ function waitBeforeCheck({ expiresAt }: StoreReport, now: number) {
 
 async function firstAccountOf({ db }: Context, candidates: (string | undefined)[]) {
   const ids = candidates.flatMap((id) => z.guid().toLowerCase().safeParse(id).data ?? []);
-  const accounts = await db('users').whereIn('id', ids).select<Owner[]>('id', 'email');
+  const accounts = await findUsers(db, ids);
   const [first] = accounts.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   if (!first) throw new Refusal('UNAUTHENTICATED');
   return first;

@@ -1,11 +1,9 @@
 import { ENTITIES, ITEM_ENTITIES, type ItemEntity } from '@fourmost/core';
+import { instantOf } from './json';
 
 export const columnOf = (field: string) => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
-/** A field whose name ends in "At" is an instant, spelled as `toISOString` spells it. */
-export const instantOf = (column: string) =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24\\:MI\\:SS.MS"Z"')`;
-
+/** A field whose name ends in "At" is an instant. */
 const selectField = (field: string) =>
   `${field.endsWith('At') ? instantOf(columnOf(field)) : columnOf(field)} as "${field}"`;
 
@@ -30,22 +28,10 @@ function describeTable(entity: ItemEntity) {
   };
 }
 
+/** Each entity's table, derived from its schema: a new field needs only its migration here. */
 export const TABLES = Object.fromEntries(
   ITEM_ENTITIES.map((entity) => [entity, describeTable(entity)]),
 ) as Record<ItemEntity, ReturnType<typeof describeTable>>;
 
 /** Matches the index of the same name, so it reads at most 45 rows however many tasks there are. */
 export const IN_LIMITED_QUADRANTS = `status = 'OPEN' and quadrant <> 'LATER'`;
-
-/** The rows of `selects` as one JSON array. */
-export const jsonArray = (...selects: string[]) =>
-  selects.length === 0
-    ? `'[]'::json`
-    : `(select coalesce(json_agg(item), '[]') from ((${selects.join(') union all (')})) item)`;
-
-const MAX_JSON_BYTES = 100_000_000;
-
-/** `json` as text, or null if it is so long that holding it could bring the process down. */
-export const boundedText = (json: string) => `(
-  select text from (select ${json}::text as text offset 0) built
-  where octet_length(text) <= ${MAX_JSON_BYTES})`;
