@@ -7,6 +7,8 @@ const TASKS_MAX = 100;
 const MENTIONED_MAX = 8;
 /** How much of a task's notes is sent: more for those that the request is about. */
 const NOTES_SENT = { usually: 240, inFocus: 1500 };
+/** Longer than any number or address. */
+const CUT_MARGIN = 300;
 /** Words are compared by their heads, so that an inflected one still matches. */
 const STEM_LENGTH = 5;
 
@@ -36,6 +38,12 @@ function mentionedIn(message: string, tasks: readonly Task[]) {
     .map(({ task }) => task);
 }
 
+/** Masked before it is cut, or the cut could leave half a number in sight. */
+function maskedHeadOf(notes: string, length: number, { hide }: Mask) {
+  const head = notes.slice(0, length + 2 * CUT_MARGIN);
+  return fitTitle(head === notes ? hide(head) : hide(head).slice(0, -CUT_MARGIN), length).title;
+}
+
 interface Listing {
   tasks: readonly Task[];
   today: Day;
@@ -55,8 +63,7 @@ export function listTasks({ tasks, today, message }: Listing, mask: Mask, room: 
     const sent: SentTask = {
       id: `t${aliases.size + 1}`,
       title: mask.hide(task.title),
-      // Masked before it is cut, or the cut could leave half a number in sight.
-      notes: task.notes && fitTitle(mask.hide(task.notes), notesLength).title,
+      notes: task.notes && maskedHeadOf(task.notes, notesLength, mask),
       important: task.important,
       urgent: task.urgent,
       quadrant: task.quadrant,
