@@ -73,7 +73,8 @@ export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
       <LongList
         items={ordered}
         ListHeaderComponent={isCramped ? orders : null}
-        query={order + query}
+        // Recycled rows would keep their old order for the keyboard and screen readers.
+        key={order + query}
         headingOf={headingOf}
         renderRow={renderRow}
       />
