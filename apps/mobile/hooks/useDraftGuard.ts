@@ -6,7 +6,7 @@ import { useFeedback } from './useFeedback';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /** Asks before a screen with unsaved input is left. Returns the way to leave once it is saved. */
-export function useDraftGuard(hasDraft: boolean) {
+export function useDraftGuard(hasDraft: boolean, onLeave?: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useFeedback();
@@ -24,7 +24,9 @@ export function useDraftGuard(hasDraft: boolean) {
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.draft.keep'),
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   return function leaveSaved(leave = () => navigation.goBack()) {

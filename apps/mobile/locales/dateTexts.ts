@@ -33,6 +33,8 @@ export function dateTexts(t: TFunction, today: Day) {
     date,
     full,
     time,
+    /** "January 2027" */
+    month: (day: Day) => capitalized(format(dateOf(day), 'LLLL yyyy')),
     /** The shortest that is unmistakable: "Today", "Mon" within the coming week, "15 Jan". */
     short(day: Day) {
       const distance = daysBetween(today, day);

@@ -8,27 +8,30 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 
 /** Mail takes a moment, and an address gets only five an hour. */
-const WAIT_SECONDS = 30;
+const WAIT_MS = 30_000;
 
 export function ResendButton({ email }: { email: string }) {
   const { t } = useTranslation();
   const { auth } = useServices();
   const { notify } = useFeedback();
   const locale = useLocale();
-  const [seconds, setSeconds] = useState(WAIT_SECONDS);
+  const [now, setNow] = useState(Date.now);
+  // By the clock, because timers stand still while the user is in their mail app.
+  const [readyAt, setReadyAt] = useState(now + WAIT_MS);
+  const seconds = Math.round((readyAt - now) / 1000);
 
   useEffect(() => {
-    const timer = setInterval(() => setSeconds((left) => Math.max(0, left - 1)), 1000);
+    const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
 
   async function resend() {
-    setSeconds(WAIT_SECONDS);
+    setReadyAt(now + WAIT_MS);
     try {
       await auth.sendCode({ email, locale });
       notify({ message: t('auth.code.resent') });
     } catch (thrown) {
-      setSeconds(0);
+      setReadyAt(now);
       notify({ message: failureText(t, thrown) });
     }
   }

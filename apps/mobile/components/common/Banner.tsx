@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,10 +20,11 @@ interface BannerProps {
 }
 
 export function Banner({ icon, message, color = 'primary', onPress, trailing }: BannerProps) {
+  const { isCramped } = useLayout();
   const style = [styles.banner, { backgroundColor: tint(useColors()[color]) }];
   const content = (
     <>
-      <Icon icon={icon} color={color} />
+      {!isCramped && <Icon icon={icon} color={color} />}
       <Text variant={onPress ? 'bodyStrong' : 'row'} color={color} fills style={styles.message}>
         {message}
       </Text>
@@ -36,7 +38,7 @@ export function Banner({ icon, message, color = 'primary', onPress, trailing }: 
   ) : (
     <View role={color === 'danger' ? 'alert' : 'status'} style={style}>
       {content}
-      {trailing}
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -45,10 +47,20 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: size.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    alignContent: 'center',
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.card,
   },
-  message: { paddingVertical: space.sm },
+  // Room for a long word. Buttons move to a line of their own first.
+  message: { minWidth: 112, paddingVertical: space.sm },
+  trailing: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginLeft: 'auto',
+  },
 });

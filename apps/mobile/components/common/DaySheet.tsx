@@ -1,15 +1,12 @@
-import { addDays, field, mondayOf, type Day } from '@fourmost/core';
+import { addDays, mondayOf, type Day } from '@fourmost/core';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useDates } from '../../hooks/useDates';
-import { useForm } from '../../hooks/useForm';
-import { Button } from './Button';
 import { RowCard } from './Card';
-import { DateTimeInput } from './DateTimeInput';
+import { OtherDay } from './day/OtherDay';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
@@ -21,8 +18,6 @@ interface DaySheetProps {
   onClose(): void;
 }
 
-const schema = z.object({ day: field.day });
-
 /** Quick choices, and the date picker for any other day. */
 export function DaySheet({ title, value, onPick, onClose }: DaySheetProps) {
   const { t } = useTranslation();
@@ -31,11 +26,6 @@ export function DaySheet({ title, value, onPick, onClose }: DaySheetProps) {
     onClose();
     onPick(day);
   }
-  const form = useForm({
-    schema,
-    initialValues: { day: value ?? today },
-    onSubmit: ({ day }) => pick(day),
-  });
   const choices = [
     { name: 'today', icon: Sun, day: today },
     { name: 'tomorrow', icon: Sunrise, day: addDays(today, 1) },
@@ -64,14 +54,7 @@ export function DaySheet({ title, value, onPick, onClose }: DaySheetProps) {
           />
         )}
       </RowCard>
-      <DateTimeInput
-        mode="date"
-        label={t('common.dates.other')}
-        value={form.values.day}
-        error={form.errors.day}
-        onChange={(day) => form.set({ day })}
-      />
-      <Button label={t('common.dates.use')} onPress={form.submit} />
+      <OtherDay value={value} onPick={pick} />
     </Sheet>
   );
 }

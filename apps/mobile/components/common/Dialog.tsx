@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import { IconBadge } from './IconBadge';
 import { Overlay } from './Overlay';
@@ -21,19 +22,25 @@ interface DialogProps {
 export function Dialog({ icon, color, title, onClose, children }: DialogProps) {
   const fieldInSight = useFieldInSight();
   const styles = useStyles();
+  const { isCramped } = useLayout();
+  const gutters = isCramped && styles.narrowGutters;
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
-      <View style={styles.centre}>
+      <View style={[styles.centre, gutters]}>
         <ScrollView
           {...fieldInSight}
           keyboardShouldPersistTaps="handled"
           style={styles.dialog}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, gutters]}
         >
           <View style={styles.head}>
             <IconBadge icon={icon} color={color} size={44} />
-            <Text heading={2} variant="dialogTitle" style={styles.title}>
+            <Text
+              heading={2}
+              variant={isCramped ? 'cardTitle' : 'dialogTitle'}
+              style={styles.title}
+            >
               {title}
             </Text>
           </View>
@@ -61,6 +68,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.dialog,
   },
   content: { gap: space.lg, padding: space.xl },
+  narrowGutters: { paddingHorizontal: space.sm + 2 },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 }));

@@ -3,8 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { useLayout } from '../../hooks/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,10 +26,12 @@ const nameOf = ({ title, subtitle, value }: RowProps) =>
   [title, subtitle, value].filter(Boolean).join(', ');
 
 function RowContent({ title, subtitle, value, icon, color, leading, trailing }: RowProps) {
+  // Where a long word needs the whole row, decoration gives way.
+  const { isCramped } = useLayout();
   return (
     <>
       {leading}
-      {icon && <Icon icon={icon} color={color} />}
+      {icon && !isCramped && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <Text variant={subtitle ? 'bodyMedium' : 'body'} color={color}>
@@ -53,6 +56,7 @@ function RowContent({ title, subtitle, value, icon, color, leading, trailing }: 
 
 /** With `onPress` it ends in a chevron, unless `trailing` says otherwise. */
 export function ListRow({ onPress, ...row }: RowProps & { onPress?(): void }) {
+  const { isCramped } = useLayout();
   if (!onPress)
     return (
       <View style={styles.row}>
@@ -61,7 +65,7 @@ export function ListRow({ onPress, ...row }: RowProps & { onPress?(): void }) {
     );
   return (
     <Touchable label={nameOf(row)} onPress={onPress} style={styles.row}>
-      <RowContent trailing={<Icon icon={ChevronRight} size={18} />} {...row} />
+      <RowContent trailing={!isCramped && <Icon icon={ChevronRight} size={18} />} {...row} />
     </Touchable>
   );
 }
@@ -97,7 +101,18 @@ export function SwitchRow({
   return (
     <ListRow
       {...row}
-      trailing={<Switch aria-label={row.title} value={isOn} onValueChange={onChange} />}
+      trailing={
+        <>
+          {/* For a thumb the whole row is the switch. Keyboards and screen readers get the real one. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onChange(!isOn)}
+            style={StyleSheet.absoluteFill}
+          />
+          <Switch aria-label={row.title} value={isOn} onValueChange={onChange} />
+        </>
+      }
     />
   );
 }
@@ -117,7 +132,7 @@ const styles = StyleSheet.create({
   texts: {
     flex: 1,
     // Room for a long word. What follows moves to a line of its own first.
-    minWidth: 120,
+    minWidth: 112,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

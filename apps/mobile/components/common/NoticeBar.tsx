@@ -17,7 +17,7 @@ export function NoticeBar({
   notice: (Notice & { serial: number }) | null;
   onDismiss(): void;
 }) {
-  const { isWide } = useLayout();
+  const { isWide, isCramped } = useLayout();
   useEffect(() => {
     // iOS has no live regions.
     if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message);
@@ -39,9 +39,10 @@ export function NoticeBar({
           onDismiss={onDismiss}
           action={notice.action && { ...notice.action, labelStyle: styles.action }}
           wrapperStyle={styles.wrapper}
-          style={styles.bar}
+          style={[styles.bar, isCramped && styles.stacked]}
+          contentStyle={isCramped && styles.stackedText}
         >
-          <Text color="page" numberOfLines={3}>
+          <Text color="page" numberOfLines={isCramped ? 5 : 3}>
             {notice.message}
           </Text>
         </Snackbar>
@@ -62,5 +63,7 @@ const styles = StyleSheet.create({
   },
   wrapper: { position: 'relative', maxWidth: size.form },
   bar: { marginHorizontal: space.md, borderRadius: radius.card },
+  stacked: { flexDirection: 'column' },
+  stackedText: { flex: -1 },
   action: { fontFamily: fonts.semibold, marginVertical: space.md },
 });

@@ -25,7 +25,6 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
     <Portal>
       <Animated.View
         role="dialog"
-
         aria-label={label}
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(motion.quick)}

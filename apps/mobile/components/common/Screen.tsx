@@ -2,7 +2,9 @@ import { size, space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useArrival } from '../../hooks/useArrival';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
+import { useLayout } from '../../hooks/useLayout';
 import { usePlacement } from '../../hooks/usePlacement';
 import { useColors } from '../../hooks/useTheme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -26,6 +28,7 @@ export function Screen({
   width = 'page',
   ...header
 }: ScreenProps) {
+  const ref = useArrival(title);
   const fieldInSight = useFieldInSight();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const placement = usePlacement();
@@ -37,9 +40,11 @@ export function Screen({
     paddingBottom: placement === 'tab' ? 0 : bottom,
   };
   const column = [styles.column, styles[width]];
+  const gutters = useLayout().isCramped && styles.narrowGutters;
 
   return (
     <View
+      ref={ref}
       role={placement === 'panel' ? 'complementary' : 'main'}
       aria-label={title}
       style={[styles.fill, frame]}
@@ -51,14 +56,14 @@ export function Screen({
             {...fieldInSight}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
+            contentContainerStyle={[column, styles.content, gutters]}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {!!footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {!!footer && <View style={[column, styles.footer, gutters]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -71,6 +76,7 @@ const styles = StyleSheet.create({
   page: { maxWidth: size.page },
   full: {},
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  narrowGutters: { paddingHorizontal: space.sm },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

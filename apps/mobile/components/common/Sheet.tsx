@@ -26,7 +26,7 @@ export function Sheet({ title, onClose, children, scrolls = true }: SheetProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const { isWide, isCramped } = useLayout();
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -40,7 +40,12 @@ export function Sheet({ title, onClose, children, scrolls = true }: SheetProps) 
           ]}
         >
           <View style={styles.head}>
-            <Text heading={2} variant="dialogTitle" fills numberOfLines={3}>
+            <Text
+              heading={2}
+              variant={isCramped ? 'cardTitle' : 'dialogTitle'}
+              fills
+              numberOfLines={3}
+            >
               {title}
             </Text>
             <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />
@@ -49,7 +54,7 @@ export function Sheet({ title, onClose, children, scrolls = true }: SheetProps) 
             <ScrollView
               {...fieldInSight}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, isCramped && styles.narrowGutters]}
             >
               {children}
             </ScrollView>
@@ -78,4 +83,5 @@ const useStyles = themedStyles((colors) => ({
   tall: { height: 640 },
   head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
   content: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  narrowGutters: { paddingHorizontal: space.sm },
 }));

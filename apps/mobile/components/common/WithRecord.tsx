@@ -35,7 +35,7 @@ export function WithRecord<E extends keyof typeof WORDS>({
   const isFocused = useIsFocused();
   const { notify } = useFeedback();
   const words: (typeof WORDS)[keyof typeof WORDS] = WORDS[entity];
-  const current = useRecord(entity, id);
+  const current = useRecord(entity, id.toLowerCase());
   const [lastSeen, setLastSeen] = useState(current);
   if (current && current !== lastSeen) setLastSeen(current);
 

@@ -9,12 +9,14 @@ import { TextField, type TextFieldProps } from '../common/TextField';
 interface StepFieldProps extends Pick<TextFieldProps, 'label' | 'icon' | 'autoFocus'> {
   title?: string;
   onSubmit(title: string): void;
+  /** The field was left with nothing changed. */
+  onAbandon?(): void;
 }
 
 const schema = stepFields.pick({ title: true });
 
 /** Keeps the focus after Enter, so that a list is typed in one go. */
-export function StepField({ title = '', onSubmit, ...field }: StepFieldProps) {
+export function StepField({ title = '', onSubmit, onAbandon, ...field }: StepFieldProps) {
   const { t } = useTranslation();
   const form = useForm({ schema, initialValues: { title }, onSubmit: submit });
   useDraftGuard(form.dirty);
@@ -33,10 +35,9 @@ export function StepField({ title = '', onSubmit, ...field }: StepFieldProps) {
       submitBehavior="submit"
       blurOnSubmit={false}
       onSubmitEditing={form.submit}
+      onBlur={() => form.dirty || onAbandon?.()}
       trailing={
-        form.values.title !== '' && (
-          <IconButton icon={Check} label={t('common.save')} onPress={form.submit} />
-        )
+        form.dirty && <IconButton icon={Check} label={t('common.save')} onPress={form.submit} />
       }
     />
   );

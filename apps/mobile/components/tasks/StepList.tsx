@@ -30,7 +30,6 @@ export function StepList({ taskId }: { taskId: string }) {
       <StepField
         icon={Plus}
         label={t('daily.steps.add')}
-
         onSubmit={(title) =>
           save({ intents: [creating('step', newId(), { taskId, title, position })] })
         }

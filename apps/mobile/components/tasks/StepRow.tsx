@@ -32,7 +32,13 @@ export function StepRow({ step: { id, title, done } }: { step: Step }) {
   if (isRenaming)
     return (
       <View style={styles.renaming}>
-        <StepField autoFocus label={t('daily.steps.rename')} title={title} onSubmit={rename} />
+        <StepField
+          autoFocus
+          label={t('daily.steps.rename')}
+          title={title}
+          onSubmit={rename}
+          onAbandon={() => setRenaming(false)}
+        />
       </View>
     );
   return (

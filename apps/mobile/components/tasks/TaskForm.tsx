@@ -1,10 +1,8 @@
-import { taskFields } from '@fourmost/core';
 import { withoutPhrases, type Phrase } from '@fourmost/core/capture';
 import { firstOccurrence } from '@fourmost/core/tasks';
 import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { z } from 'zod';
 import { useToday } from '../../hooks/useDates';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
@@ -16,19 +14,14 @@ import { TextField } from '../common/TextField';
 import { ContactField } from '../crm/ContactField';
 import { InboxSource } from '../inbox/InboxSource';
 import { ProjectField } from '../projects/ProjectField';
+import { DraftOffer } from './DraftOffer';
 import { DueDateField } from './DueDateField';
 import { PriorityFields } from './PriorityFields';
 import { RepeatField } from './RepeatField';
+import { taskDraft, type TaskDraft } from './taskDraft';
 import { TitleField } from './TitleField';
+import { useKeptDraft } from './useKeptDraft';
 import { useTitlePhrases } from './useTitlePhrases';
-
-export const taskDraft = taskFields.omit({
-  status: true,
-  completedAt: true,
-  lastReviewedAt: true,
-  waitingFor: true,
-});
-export type TaskDraft = z.output<typeof taskDraft>;
 
 /** A repeat's own first day counts only for a task that has no date. */
 const withPhrases = (draft: TaskDraft, phrases: Phrase[]) =>
@@ -43,16 +36,19 @@ const withPhrases = (draft: TaskDraft, phrases: Phrase[]) =>
 
 interface TaskFormProps {
   title: string;
+  /** A draft that was cut short is offered to the next form of the same name. */
+  draftName: string;
   initialValues: TaskDraft;
   /** Resolves with whether it was saved. If not, the draft stays. */
   onSave(draft: TaskDraft): Promise<boolean>;
 }
 
-export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
+export function TaskForm({ title, draftName, initialValues, onSave }: TaskFormProps) {
   const { t } = useTranslation();
   const today = useToday();
   const form = useForm({ schema: taskDraft, initialValues, onSubmit: saveAndLeave });
-  const leaveSaved = useDraftGuard(form.dirty);
+  const { left, dismissLeft, forget } = useKeptDraft(draftName, form);
+  const leaveSaved = useDraftGuard(form.dirty, forget);
   const { phrases, dismiss } = useTitlePhrases(form.values.title, initialValues.title);
   const shown = withPhrases(form.values, phrases);
 
@@ -86,6 +82,16 @@ export function TaskForm({ title, initialValues, onSave }: TaskFormProps) {
         autoFocus={initialValues.title === ''}
         onSubmitEditing={form.submit}
       />
+      {left && (
+        <DraftOffer
+          title={left.title}
+          onRestore={() => {
+            dismissLeft();
+            form.set(left.changes);
+          }}
+          onDiscard={dismissLeft}
+        />
+      )}
       <InboxSource task={form.values} />
       <PriorityFields flags={form.values} onChange={form.set} />
       <Section title={t('tasks.details')}>

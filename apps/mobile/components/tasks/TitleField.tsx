@@ -4,9 +4,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Folder from 'lucide-react-native/icons/folder';
 import Repeat from 'lucide-react-native/icons/repeat';
 import X from 'lucide-react-native/icons/x';
-import { Fragment } from 'react';
+import { Fragment, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, View } from 'react-native';
+import { Text as NativeText, View, type TextInput } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
 import { themedStyles } from '../../hooks/useTheme';
@@ -50,6 +50,14 @@ interface TitleFieldProps extends Omit<TextFieldProps, 'label'> {
 export function TitleField({ phrases, onDismiss, ...field }: TitleFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!field.error) return;
+    // Save may be a screen away. The wait lets Enter, which blurs the field, finish first.
+    const timer = setTimeout(() => input.current?.focus());
+    return () => clearTimeout(timer);
+  }, [field.error]);
+
   const inOrder = [...phrases].sort((a, b) => a.start - b.start);
   const marked = (
     <>
@@ -67,6 +75,7 @@ export function TitleField({ phrases, onDismiss, ...field }: TitleFieldProps) {
     <View>
       <TextField
         {...field}
+        ref={input}
         label={t('tasks.fields.title')}
         labelInside
         placeholder={t('tasks.titlePrompt')}

@@ -9,6 +9,8 @@ import { Text } from '../../components/common/Text';
 import { LimitsArt } from '../../components/onboarding/LimitsArt';
 import { MatrixArt } from '../../components/onboarding/MatrixArt';
 import { ReviewArt } from '../../components/onboarding/ReviewArt';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/params';
 
@@ -23,6 +25,8 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
   const [index, setIndex] = useState(0);
   const { name, Art } = PAGES[index] ?? PAGES[0];
+  const { isCramped } = useLayout();
+  useAndroidBack(() => setIndex(index - 1), index > 0);
 
   const footer =
     index < PAGES.length - 1 ? (
@@ -53,7 +57,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <Button variant="text" label={t('onboarding.skip')} onPress={navigation.goBack} />
       </View>
       <View aria-live="polite" style={styles.page}>
-        <Text heading={1} variant="display">
+        <Text heading={1} variant={isCramped ? 'dialogTitle' : 'display'}>
           {t(`onboarding.${name}.title`)}
         </Text>
         <Text variant="input" color="muted" style={styles.text}>

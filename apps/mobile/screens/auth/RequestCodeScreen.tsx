@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { SendCodeForm } from '../../components/auth/SendCodeForm';
+import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/params';
@@ -12,19 +13,30 @@ export default function RequestCodeScreen({ route }: ScreenProps<'RequestCode'>)
   const dispatch = useAppDispatch();
   const { purpose } = route.params;
   const typedEmail = useAppSelector((state) => state.session.typedEmail);
-  const [sentTo, setSentTo] = useState<string>();
+  const [{ email, isSent }, setRequest] = useState({ email: typedEmail, isSent: false });
 
   return (
     <Screen title={t(`auth.${purpose}.title`)} width="form">
-      {sentTo ? (
-        <CodeForm
-          email={sentTo}
-          asksPassword={purpose !== 'link'}
-          submitLabel={t(`auth.${purpose}.submit`)}
-          onVerify={(request) => dispatch(signInWithCode(request))}
-        />
+      {isSent ? (
+        <>
+          <CodeForm
+            email={email}
+            asksPassword={purpose !== 'link'}
+            submitLabel={t(`auth.${purpose}.submit`)}
+            onVerify={(request) => dispatch(signInWithCode(request))}
+          />
+          <Button
+            variant="text"
+            label={t('auth.code.otherAddress')}
+            onPress={() => setRequest({ email, isSent: false })}
+          />
+        </>
       ) : (
-        <SendCodeForm email={typedEmail} intro={t(`auth.${purpose}.intro`)} onSent={setSentTo} />
+        <SendCodeForm
+          email={email}
+          intro={t(`auth.${purpose}.intro`)}
+          onSent={(sentTo) => setRequest({ email: sentTo, isSent: true })}
+        />
       )}
     </Screen>
   );

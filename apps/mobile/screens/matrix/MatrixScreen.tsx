@@ -4,10 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
+import { ShortcutHints } from '../../components/common/ShortcutHints';
 import { MatrixActions } from '../../components/matrix/MatrixActions';
 import { MatrixGrid } from '../../components/matrix/MatrixGrid';
 import { WaitingOffer } from '../../components/matrix/WaitingOffer';
@@ -15,6 +16,7 @@ import { ReviewBanner } from '../../components/review/ReviewBanner';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { VoiceButton } from '../../components/voice/VoiceButton';
 import { useDates } from '../../hooks/useDates';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWelcome } from '../../hooks/useWelcome';
 
@@ -22,6 +24,7 @@ export default function MatrixScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
+  const { isWide } = useLayout();
   const isEmpty = useAppSelector(
     ({ sync, records }) =>
       sync.hasData && QUADRANTS.every((quadrant) => records.open[quadrant].length === 0),
@@ -38,14 +41,15 @@ export default function MatrixScreen() {
     >
       <View style={styles.page}>
         <SyncIndicator />
-
         {isEmpty ? (
-          <EmptyState
-            icon={LayoutGrid}
-            title={t('matrix.empty.title')}
-            message={t('matrix.empty.message')}
-            action={add}
-          />
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
+            <EmptyState
+              icon={LayoutGrid}
+              title={t('matrix.empty.title')}
+              message={t('matrix.empty.message')}
+              action={add}
+            />
+          </ScrollView>
         ) : (
           <MatrixGrid>
             <ReviewBanner />
@@ -53,7 +57,8 @@ export default function MatrixScreen() {
           </MatrixGrid>
         )}
         <View style={styles.capture}>
-          {!isEmpty && <Button {...add} style={styles.add} />}
+          {isWide && <View style={styles.fill}>{Platform.OS === 'web' && <ShortcutHints />}</View>}
+          {!isEmpty && <Button {...add} style={isWide ? styles.wideAdd : styles.fill} />}
           <VoiceButton />
         </View>
       </View>
@@ -63,6 +68,13 @@ export default function MatrixScreen() {
 
 const styles = StyleSheet.create({
   page: { flex: 1, gap: space.sm + 2, padding: space.md },
-  capture: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
-  add: { flex: 1 },
+  capture: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
+  empty: { flexGrow: 1 },
+  fill: { flex: 1 },
+  wideAdd: { minWidth: '28%' },
 });

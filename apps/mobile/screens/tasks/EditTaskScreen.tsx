@@ -2,7 +2,8 @@ import { changedFields, creating, updating, type Task } from '@fourmost/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WithRecord } from '../../components/common/WithRecord';
-import { taskDraft, TaskForm, type TaskDraft } from '../../components/tasks/TaskForm';
+import { taskDraft, type TaskDraft } from '../../components/tasks/taskDraft';
+import { TaskForm } from '../../components/tasks/TaskForm';
 import { useRecord, useSeenAtOpen } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
@@ -31,7 +32,14 @@ function EditTask({ task }: { task: Task }) {
     );
   }
 
-  return <TaskForm title={t('tasks.edit')} initialValues={initialValues} onSave={saveDraft} />;
+  return (
+    <TaskForm
+      title={t('tasks.edit')}
+      draftName={task.id}
+      initialValues={initialValues}
+      onSave={saveDraft}
+    />
+  );
 }
 
 export default function EditTaskScreen({ route }: ScreenProps<'EditTask'>) {

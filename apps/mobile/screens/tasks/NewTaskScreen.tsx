@@ -1,7 +1,8 @@
 import { creating, field, flagsOf } from '@fourmost/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TaskForm, type TaskDraft } from '../../components/tasks/TaskForm';
+import type { TaskDraft } from '../../components/tasks/taskDraft';
+import { TaskForm } from '../../components/tasks/TaskForm';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useGetState } from '../../hooks/useStore';
@@ -24,22 +25,27 @@ const draftFrom = (prefill: TaskPrefill, state: RootState): TaskDraft => ({
   repeat: null,
 });
 
-export default function NewTaskScreen({ route }: ScreenProps<'NewTask'>) {
+export function NewTask({ prefill }: { prefill: TaskPrefill }) {
   const { t } = useTranslation();
   const save = useSave();
   const getState = useGetState();
   const { whereItWent } = useTaskActions();
   // Made once, so that a double tap on Save cannot make two tasks.
   const [id] = useState(useServices().newId);
-  const [initialValues] = useState(() => draftFrom(route.params ?? {}, getState()));
+  const [initialValues] = useState(() => draftFrom(prefill, getState()));
 
   return (
     <TaskForm
       title={t('tasks.new')}
+      draftName={initialValues.sourceRef ?? 'new'}
       initialValues={initialValues}
       onSave={(draft) =>
         save({ intents: [creating('task', id, draft)] }, { message: whereItWent(id) })
       }
     />
   );
+}
+
+export default function NewTaskScreen({ route }: ScreenProps<'NewTask'>) {
+  return <NewTask prefill={route.params ?? {}} />;
 }
