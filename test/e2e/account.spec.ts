@@ -78,7 +78,7 @@ test('sign-in names a wrong password and being offline, and a mailed link waits 
   expect(page.url()).not.toContain('code=');
 });
 
-test('changing the password signs the other devices out, and not this one', async ({
+test('changing the password signs only the other devices out, and their drafts wait', async ({
   page,
   server,
   openApp,
@@ -88,7 +88,8 @@ test('changing the password signs the other devices out, and not this one', asyn
   const logIn = async (deviceName: string) =>
     (await server.request('POST', '/auth/login', { body: { email, password, deviceName } })).body
       .data;
-  const tablet = await openDevice(await logIn('Tablet'));
+  const tablet = await openDevice(await logIn('Tablet'), '/tasks/new');
+  await field(tablet, 'Title').fill('Half a thought');
   const laptop = await logIn('Laptop');
   await page.reload();
   await button(page, 'Sign out, Tablet').click();
@@ -106,6 +107,12 @@ test('changing the password signs the other devices out, and not this one', asyn
   await expect
     .poll(() => server.db('tasks').where({ user_id: laptop.user.id }).pluck('title'))
     .toEqual(['Still signed in']);
+
+  await signIn(tablet, email, 'another password');
+  await button(tablet, 'Add task').click();
+  await button(tablet, 'Restore').click();
+  await button(tablet, 'Save').click();
+  await expect(taskRow(tablet, 'Half a thought')).toBeVisible();
 });
 
 test('the public deletion page leads to erasing the account', async ({ page, server, openApp }) => {

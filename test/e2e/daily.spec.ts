@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, creating, dayOf } from '@fourmost/core';
+import { repeatEvery } from '@fourmost/core/tasks';
 import type { Locator } from '@playwright/test';
 import { expect, setOffline, test } from '../browser/fixtures';
 import { button, field, quadrant, taskIn, taskRow, tasksIn } from '../browser/matrix';
@@ -96,20 +97,12 @@ test('filtered tasks are moved and completed together, with one Undo', async ({
   page,
   openApp,
 }) => {
-  const daily = {
-    unit: 'day',
-    interval: 1,
-    weekdays: [],
-    monthDay: null,
-    from: 'due',
-    waitInLater: false,
-  };
   await openApp({
     path: '/quadrants/LATER',
     doNowLimit: 2,
     intents: [
       ...tasksIn('LATER', 3, { dueDate: inDays(30) }),
-      taskIn('LATER', 'Stretch', { repeat: daily }),
+      taskIn('LATER', 'Stretch', { repeat: repeatEvery('day') }),
     ],
   });
   await page.getByRole('radio', { name: 'With a date' }).click();

@@ -1,3 +1,4 @@
+import { seedId } from '../../dev/seed/seed';
 import { expect, setOffline, test } from '../browser/fixtures';
 import { addTask, button, field, quadrant, taskIn, taskRow, tasksIn } from '../browser/matrix';
 
@@ -195,9 +196,17 @@ test.describe('in a wide window', () => {
     openApp,
   }) => {
     await openApp({ sample: true });
+    await taskRow(page, 'Call supplier').press('Enter');
+    await expect(page.getByRole('heading', { name: 'Task', exact: true })).toBeFocused();
+    await expect(page).toHaveTitle('Task · Fourmost');
+    await page.keyboard.press('Escape');
+    await expect(taskRow(page, 'Call supplier')).toBeFocused();
+
     await taskRow(page, 'Call supplier').click();
     await taskRow(page, 'Renew insurance').click();
-    await page.reload();
+    const id = seedId('task', 'Renew insurance');
+    await expect(page).toHaveURL(`/tasks/${id}`);
+    await page.goto(`/tasks/${id.toUpperCase()}`);
     await expect(
       page.getByRole('complementary').getByRole('heading', { name: 'Renew insurance' }),
     ).toBeVisible();

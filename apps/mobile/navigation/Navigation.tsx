@@ -21,7 +21,7 @@ export function Navigation() {
       key={String(isSignedIn)}
       theme={theme}
       {...links}
-      documentTitle={{ formatter: () => 'Fourmost' }}
+      documentTitle={{ enabled: false }}
       onReady={() => {
         onReady();
         hideSplash();

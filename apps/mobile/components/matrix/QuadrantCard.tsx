@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useSlots } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
@@ -20,8 +20,9 @@ import { DragContext } from './drag/dragBoard';
 import { useQuadrantTasks } from './useQuadrantTasks';
 import { useRowsBelow } from './useRowsBelow';
 
-/** Later can hold thousands. The rest are in its full list. */
-const LATER_ROWS = 8;
+/** Later can hold thousands, so it draws only what its half of the window can show. */
+const laterRowsIn = (windowHeight: number) =>
+  Math.max(6, Math.ceil(windowHeight / 2 / size.touch) - 3);
 
 export const QuadrantCard = memo(function QuadrantCard({
   quadrant,
@@ -38,11 +39,16 @@ export const QuadrantCard = memo(function QuadrantCard({
   const { count, limit } = useSlots(quadrant);
   const hasData = useAppSelector((state) => state.sync.hasData);
   const tasks = useQuadrantTasks(quadrant, projectId);
+  const laterRows = laterRowsIn(useWindowDimensions().height);
   const drawn = useMemo(
-    () => (quadrant === 'LATER' ? tasks.slice(0, LATER_ROWS) : tasks),
-    [quadrant, tasks],
+    () => (quadrant === 'LATER' ? tasks.slice(0, laterRows) : tasks),
+    [laterRows, quadrant, tasks],
   );
-  const { below, onLayout, onScroll, onRowLayout } = useRowsBelow(drawn, tasks.length, size.touch);
+  const { below, footReach, onLayout, onScroll, onRowLayout } = useRowsBelow(
+    drawn,
+    tasks.length,
+    size.touch,
+  );
 
   const name = t(`common.quadrants.${quadrant}`);
   const share = projectId && t('matrix.inProject', { count: tasks.length });
@@ -90,7 +96,11 @@ export const QuadrantCard = memo(function QuadrantCard({
           ))}
       </ScrollView>
       {below > 0 && (
-        <Touchable label={`${more}, ${name}`} onPress={openList} style={styles.foot}>
+        <Touchable
+          label={`${more}, ${name}`}
+          onPress={openList}
+          style={[styles.foot, { height: footReach, paddingTop: footReach - size.touch }]}
+        >
           <Text variant="label" color={quadrant} fills>
             {more}
           </Text>
@@ -118,7 +128,6 @@ const useStyles = themedStyles((colors) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    height: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.sm + 2,

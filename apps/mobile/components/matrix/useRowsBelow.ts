@@ -8,6 +8,7 @@ const PADDING = 6;
 export function useRowsBelow(drawn: readonly { id: string }[], total: number, footHeight: number) {
   const measured = useRef({ heights: new Map<string, number>(), viewport: 0, offset: 0 });
   const [below, setBelow] = useState(0);
+  const [footReach, setFootReach] = useState(footHeight);
 
   const recount = useCallback(() => {
     const { heights, viewport, offset } = measured.current;
@@ -16,13 +17,18 @@ export function useRowsBelow(drawn: readonly { id: string }[], total: number, fo
     let bottom = -offset - PADDING;
     const bottoms = drawn.map(({ id }) => (bottom += heights.get(id) ?? footHeight));
     const allFit = drawn.length === total && bottom <= viewport;
-    setBelow(allFit ? 0 : total - bottoms.filter((edge) => edge <= viewport - footHeight).length);
+    const whole = bottoms.filter((edge) => edge <= viewport - footHeight);
+    setBelow(allFit ? 0 : total - whole.length);
+    // At rest the foot reaches up to the last whole row, so that no row shows cut in half.
+    const lastEdge = offset < 1 ? whole.at(-1) : undefined;
+    setFootReach(Math.max(footHeight, lastEdge ? viewport - lastEdge - PADDING + 1 : 0));
   }, [drawn, footHeight, total]);
 
   useEffect(recount, [recount]);
 
   return {
     below,
+    footReach,
     onLayout({ nativeEvent }: LayoutChangeEvent) {
       measured.current.viewport = nativeEvent.layout.height;
       recount();

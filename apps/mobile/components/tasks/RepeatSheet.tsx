@@ -1,4 +1,5 @@
 import { repeatRule, type RepeatRule } from '@fourmost/core';
+import { repeatEvery } from '@fourmost/core/tasks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
@@ -23,15 +24,12 @@ export function RepeatSheet({ value, onClose }: RepeatSheetProps) {
   const kind = rule && isOnWorkdays(rule) ? 'workdays' : rule?.unit;
 
   const start = (unit: RepeatRule['unit'], weekdays: number[] = []) =>
-    setRule({
-      from: 'due',
-      waitInLater: false,
-      ...rule,
-      unit,
-      weekdays,
-      interval: 1,
-      monthDay: null,
-    });
+    setRule(
+      repeatEvery(unit, {
+        weekdays,
+        ...(rule && { from: rule.from, waitInLater: rule.waitInLater }),
+      }),
+    );
   const change = (changes: Partial<RepeatRule>) => setRule(rule && { ...rule, ...changes });
 
   return (

@@ -1,6 +1,16 @@
 import type { RepeatRule } from '../schemas/records';
 import { addDays, mondayOf, weekdayOf, type Day } from '../time/days';
 
+export const repeatEvery = (unit: RepeatRule['unit'], rest?: Partial<RepeatRule>): RepeatRule => ({
+  unit,
+  interval: 1,
+  weekdays: [],
+  monthDay: null,
+  from: 'due',
+  waitInLater: false,
+  ...rest,
+});
+
 const monthDayOf = (day: Day) => Number(day.slice(8));
 
 function addMonths(day: Day, count: number, monthDay: number): Day {
