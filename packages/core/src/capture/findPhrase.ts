@@ -1,4 +1,3 @@
-import { repeatRule } from '../schemas/records';
 import type { Grammar } from './grammar';
 import type { Parts } from './meanings';
 
@@ -14,12 +13,24 @@ interface Match<Meaning> extends Span {
 
 type RulesOf<Meaning> = (grammar: Grammar) => { meaning: Meaning; pattern: RegExp }[];
 
+/** What a language's `units` stand for. */
+const PERIODS = [
+  [1, 'day'],
+  [1, 'week'],
+  [1, 'month'],
+  [1, 'year'],
+  [2, 'week'],
+  [3, 'month'],
+  [6, 'month'],
+] as const;
+
 function partsOf(grammar: Grammar, slots: Partial<Record<string, string>> = {}): Parts {
+  const [length = 1, unit] = PERIODS[(grammar.unit(slots.unit) ?? 0) - 1] ?? [];
   return {
     daysAhead: (grammar.nearDay(slots.nearDay) ?? 1) - 1,
     weekdays: grammar.weekdays(slots.weekdays),
-    count: grammar.count(slots.count),
-    unit: repeatRule.shape.unit.options[(grammar.unit(slots.unit) ?? 0) - 1],
+    count: (grammar.count(slots.count) ?? 1) * length,
+    unit,
     day: slots.day ? Number(slots.day) : undefined,
     month: grammar.month(slots.month),
     year: slots.year ? Number(slots.year.padStart(4, '20')) : undefined,

@@ -1,4 +1,4 @@
-import { fold } from './fold';
+import { foldInPlace } from './fold';
 
 export interface NamedProject {
   id: string;
@@ -10,7 +10,7 @@ const WORD = /[\p{L}\p{N}]+/gu;
 
 /** How far `typed` spells out `name`, in whole words, whatever stands between them. */
 function spelled(typed: string, name: string) {
-  const words = fold(name).match(WORD) ?? [];
+  const words = foldInPlace(name).match(WORD) ?? [];
   const starts = words.map((_, index) => words.slice(0, index + 1).join(''));
   const whole = words.join('');
   let letters = '';
@@ -22,7 +22,8 @@ function spelled(typed: string, name: string) {
     reach = { length: word.index + word[0].length, isWhole: letters === whole };
   }
   // A name may end in a bracket or an emoji, which then belongs to the tag.
-  if (reach.isWhole && typed.startsWith(fold(name))) return { ...reach, length: name.length };
+  if (reach.isWhole && typed.startsWith(foldInPlace(name)))
+    return { ...reach, length: name.length };
   // "#12" is a ticket, not the start of "12 Main Street".
   return reach.isWhole || /\D/.test(typed.slice(0, reach.length)) ? reach : { ...reach, length: 0 };
 }

@@ -1,7 +1,9 @@
+import { fold } from '../search/fold';
+
 const ACCENTED = /[À-ž]/g;
 
-/** Takes accents off, letter for letter, so that a place in the result is the same in `text`. */
 export const withoutAccents = (text: string) =>
-  text.replace(ACCENTED, (letter) => letter.normalize('NFD').charAt(0));
+  text.replace(ACCENTED, (letter) => fold(letter).charAt(0));
 
-export const fold = (text: string) => withoutAccents(text).toLowerCase();
+/** Folds letter for letter, so that a place in the result is the same place in `text`. */
+export const foldInPlace = (text: string) => withoutAccents(text).toLowerCase();

@@ -31,6 +31,8 @@ function slotsOf(language: Language): Record<string, string> {
     by: `(${language.by})`,
     nearDay: `(?<nearDay>${anyOf(language.nearDays)})`,
     weekday: `(?<weekdays>${weekday})`,
+    /** "Sat" and "so" are words too, so this needs a word before it and `end` after. */
+    shortWeekday: `(?<weekdays>${short})`,
     weekdays: listOf(`(${plural}|${weekday}|${short})`),
     pluralWeekdays: listOf(plural),
     /** A weekday that only accompanies a date. */
@@ -39,7 +41,7 @@ function slotsOf(language: Language): Record<string, string> {
     unit: `(?<unit>${anyOf(language.units)})`,
     adverb: `(?<unit>${anyOf(language.adverbs)})`,
     day: '(?<day>\\d\\d?)',
-    month: `(?<month>${anyOf(language.months)})`,
+    month: `(?<month>${anyOf(language.months)})((?<=\\b\\w{3})\\.)?`,
     monthNumber: '(?<month>\\d\\d?)',
     year: '(?<year>(19|20)\\d\\d)',
     shortYear: '(?<year>\\d\\d)',
@@ -54,7 +56,7 @@ function placeIn(words: string[]) {
   const patterns = words.map((word) => compile(`^(${word})$`));
   return (word: string | undefined) => {
     if (word === undefined) return undefined;
-    return /^\d/.test(word) ? Number(word) : patterns.findIndex((one) => one.test(word)) + 1;
+    return /^\d+$/.test(word) ? Number(word) : patterns.findIndex((one) => one.test(word)) + 1;
   };
 }
 
@@ -70,12 +72,18 @@ function buildGrammar(language: Language) {
       })),
     );
   const weekdayStarts = language.shortWeekdays.map((name) => compile(`\\b(${name})`));
+  // "15 March - 20 March", "Montag bis Freitag": neither end of a range is a deadline.
+  const dayAndMonth = `\\d\\d?(\\.\\d\\d?\\.|\\.?( de)? ${anyOf(language.months)})`;
+  const otherEnd = `(${anyOf(language.weekdays)}|${dayAndMonth})`;
+  const clause = `(${language.clauseOpeners})( [^\\s,;:?–-]\\S*(?<![,;:?]))*`;
 
   return {
     dates: rulesOf(language.dates),
     repeats: rulesOf(language.repeats),
-    notAfter: compile(`${OPENS}(${language.notAfter}) $`),
-    notBefore: compile(`^ (${language.notBefore})${CLOSES}`),
+    notAfter: compile(
+      `${OPENS}(${language.notAfter}|${otherEnd}( [-–])?|${clause}|§|ios|android) $`,
+    ),
+    notBefore: compile(`^ (${language.notBefore}|[-–] ${otherEnd})${CLOSES}`),
     nearDay: placeIn(language.nearDays),
     count: placeIn(language.counts),
     unit: placeIn(language.units.map((unit, index) => `${unit}|${language.adverbs[index]}`)),

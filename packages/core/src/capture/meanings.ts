@@ -1,5 +1,5 @@
 import type { RepeatRule } from '../schemas/records';
-import { nextOccurrence } from '../tasks/repeat';
+import { firstOccurrence, nextOccurrence } from '../tasks/repeat';
 import { addDays, mondayOf, weekdayOf, type Day } from '../time/days';
 import type { DateMeaning, RepeatMeaning } from './languages/language';
 
@@ -42,7 +42,7 @@ const weekdayFrom = (day: Day, weekday = 1) => addDays(day, (weekday - weekdayOf
 const firstOfNextMonth = (today: Day) => after(`${today.slice(0, 8)}01`, 1, 'month');
 
 /** The first day from `start` that has the given day of the month, and month if there is one. */
-function firstMatch({ day = 0, month }: Parts, start: Day) {
+function firstMatch({ day = 0, month }: Pick<Parts, 'day' | 'month'>, start: Day) {
   const year = Number(start.slice(0, 4));
   for (let index = 0; index < 24; index += 1) {
     const found = calendarDay(year + Math.floor(index / 12), month ?? (index % 12) + 1, day);
@@ -59,6 +59,18 @@ function calendar(parts: Parts, today: Day) {
   return found && found >= today ? found : null;
 }
 
+/** Of the named month, or else of this one. */
+function endOfMonth({ month }: Pick<Parts, 'month'>, today: Day) {
+  const first = firstMatch({ day: 1, month }, `${today.slice(0, 8)}01`);
+  return first && addDays(firstOfNextMonth(first), -1);
+}
+
+/** "Friday 15th": the next 15th, if that is a Friday. */
+function weekdayAndDay(parts: Parts, today: Day) {
+  const found = firstMatch(parts, today);
+  return found && weekdayOf(found) === parts.weekdays[0] ? found : null;
+}
+
 export const DATE_MEANINGS: Record<DateMeaning, (parts: Parts, today: Day) => Day | null> = {
   nearDay: ({ daysAhead = 0 }, today) => addDays(today, daysAhead),
   weekday: ({ weekdays }, today) => weekdayFrom(addDays(today, 1), weekdays[0]),
@@ -66,8 +78,11 @@ export const DATE_MEANINGS: Record<DateMeaning, (parts: Parts, today: Day) => Da
   nextWeek: ({ weekdays }, today) => weekdayFrom(addDays(mondayOf(today), 7), weekdays[0]),
   nextMonth: (_, today) => firstOfNextMonth(today),
   weekend: (_, today) => (weekdayOf(today) === 7 ? today : weekdayFrom(today, 6)),
-  endOfWeek: (_, today) => weekdayFrom(today, 5),
-  endOfMonth: (_, today) => addDays(firstOfNextMonth(today), -1),
+  endOfWeek: (_, today) => weekdayFrom(today, weekdayOf(today) > 5 ? 7 : 5),
+  endOfNextWeek: (_, today) => addDays(mondayOf(today), 11),
+  endOfMonth,
+  endOfYear: (_, today) => endOfMonth({ month: 12 }, today),
+  weekdayAndDay,
   fromNow: ({ count = 1, unit = 'day' }, today) => (count > 0 ? after(today, count, unit) : null),
   calendar,
   eitherOrder: (parts, today) => {
@@ -87,9 +102,8 @@ function every(parts: Parts, today: Day): Schedule | null {
   const { count: interval = 1, weekdays, unit, day, month } = parts;
   if (interval < 1) return null;
   if (weekdays.length > 0) {
-    const [dueDate = today] = weekdays.map((weekday) => weekdayFrom(today, weekday)).sort();
     const repeat = repeatEvery('week', { interval, weekdays });
-    return (unit ?? 'week') === 'week' ? { repeat, dueDate } : null;
+    return (unit ?? 'week') === 'week' ? { repeat, dueDate: firstOccurrence(repeat, today) } : null;
   }
   if (day === undefined)
     return { repeat: repeatEvery(unit ?? 'day', { interval }), dueDate: today };
@@ -101,4 +115,5 @@ function every(parts: Parts, today: Day): Schedule | null {
 export const REPEAT_MEANINGS: Record<RepeatMeaning, typeof every> = {
   every,
   workdays: (_, today) => every({ weekdays: [1, 2, 3, 4, 5] }, today),
+  weekends: (_, today) => every({ weekdays: [6] }, today),
 };

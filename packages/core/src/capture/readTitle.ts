@@ -3,7 +3,7 @@ import type { Locale } from '../schemas/user';
 import type { Day } from '../time/days';
 import { findPhrase, type Span } from './findPhrase';
 import { findProject, type NamedProject } from './findProject';
-import { fold } from './fold';
+import { foldInPlace } from './fold';
 import { MASKS, grammarOf } from './grammar';
 import { DATE_MEANINGS, REPEAT_MEANINGS, type Schedule } from './meanings';
 
@@ -22,9 +22,17 @@ interface TitleContext {
 }
 
 const QUOTED = /["“„”«][^"“”»]*["“”»]/g;
-/** "Read USA Today", "Renew Publishers Weekly": capitals in mid-title make these words a name. */
-const NAMES =
-  /(?<=\s[A-Z]\w* )(Today|Tonight|Tomorrow|Daily|Weekly|Monthly)|Tomorrow(?= [A-Z]\w+ [A-Z])/g;
+const TIME_WORD = '(Today|Tonight|Tomorrow|Daily|Weekly|Monthly|Tänään|Idag|Hoy|Los)';
+/** "Read USA Today", "Fix Today view", "in 80 Days": capitals in mid-title make words a name. */
+const NAMES = new RegExp(
+  [
+    `(?<=\\s[A-Z]\\w* )${TIME_WORD}`,
+    `(?<=\\w )${TIME_WORD}(?= [a-z])(?! at )`,
+    'Tomorrow(?= [A-Z]\\w+ [A-Z])',
+    '(?<= in \\d+ )Days',
+  ].join('|'),
+  'g',
+);
 
 const masked = (text: string, { start, end }: Span, mask: string) =>
   text.slice(0, start) + mask.repeat(end - start) + text.slice(end);
@@ -39,9 +47,10 @@ export function readTitle(text: string, { locale, today, projects }: TitleContex
   if (text.length > TITLE_MAX * 2) return [];
   const grammars = [...new Set<Locale>([locale, 'en'])].map(grammarOf);
   const phrases: Phrase[] = [];
-  let rest = fold(text.replace(QUOTED, hide).replace(NAMES, hide));
+  const unquoted = text.replace(QUOTED, hide);
+  let rest = foldInPlace(unquoted.replace(NAMES, hide));
 
-  const project = findProject(rest, projects);
+  const project = findProject(foldInPlace(unquoted), projects);
   if (project) {
     const { projectId, ...span } = project;
     phrases.push({ kind: 'project', ...span, fields: { projectId } });

@@ -21,6 +21,7 @@ export const SKIP_REASONS = [
   'repeat',
   'value',
   'email',
+  'phone',
 ] as const;
 
 export type SkipReason = (typeof SKIP_REASONS)[number];

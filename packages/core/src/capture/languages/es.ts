@@ -1,6 +1,7 @@
 import type { Language } from './language';
 
-const PART_OF_DAY = '( (por|en|a) la (mañana|tarde|noche))?';
+const PART_OF_DAY = '( (por|en|a) la (mañana|tarde|noche)| temprano)?';
+const END_OF = '({by}|a) (fin|finales|final) de';
 const THE = '(({by} )?el|antes del|a partir del)';
 const NEXT_WEEK = 'la (próxima semana|semana (que viene|próxima))';
 
@@ -12,26 +13,43 @@ export const es: Language = {
     ...['ene(ro)?', 'feb(rero)?', 'mar(zo)?', 'abr(il)?', 'mayo?', 'jun(io)?', 'jul(io)?'],
     ...['ago(sto)?', 'sept?|sep?tiembre', 'oct(ubre)?', 'nov(iembre)?', 'dic(iembre)?'],
   ],
-  units: ['días?', 'semanas?', 'mes(es)?', 'años?'],
-  adverbs: ['diariamente|a diario', 'semanalmente', 'mensualmente', 'anualmente'],
-  counts: ['una?', 'dos', 'tres', 'cuatro', 'cinco', 'seis', 'siete', 'ocho', 'nueve', 'diez'],
+  units: [
+    ...['días?', 'semanas?', 'mes(es)?', 'años?'],
+    ...['quince días|quincena', 'trimestre', 'semestre'],
+  ],
+  adverbs: [
+    ...['diariamente|a diario', 'semanalmente', 'mensualmente', 'anualmente'],
+    ...['quincenalmente', 'trimestralmente', 'semestralmente'],
+  ],
+  counts: [
+    ...['una?', 'dos|un par de', 'tres', 'cuatro', 'cinco'],
+    ...['seis', 'siete', 'ocho', 'nueve', 'diez'],
+  ],
   nearDays: ['hoy|esta (tarde|noche)', 'mañana', 'pasado mañana'],
   and: 'y( los)?',
-  by: 'para|hasta|antes de|a partir de|{afterRepeat}desde',
+  by: 'para|hasta|antes de|a partir de|a más tardar|fecha límite:?|{afterRepeat}desde',
   notAfter:
-    'la|el|una|esta|media|de|del|al|desde|sobre|no|o|cada|pasado|primer|último|versión|capítulo',
+    'la|el|una|esta|media|de|del|al|desde|sobre|no|o|cada|pasado|primer|último|versión|capítulo|' +
+    'calle|avenida|plaza|hospital|horario|fecha|(recibid|enviad)[oa]s?|^planificar|^planear',
   notBefore: 'o|pasado|santo|en día|por hoy|de la semana pasada',
+  clauseOpeners: 'si|¿?por qué|porque|¿?quién',
   dates: {
     nearDay: [`({by} )?{nearDay}( mismo)?${PART_OF_DAY}`],
-    weekday: [`(${THE}|({by} )?este) {weekday}${PART_OF_DAY}`],
+    weekday: [
+      `(${THE}|({by} )?este) {weekday}${PART_OF_DAY}`,
+      '(?<!\\b(a|con|santo) ){weekday}{end}',
+    ],
+    weekdayAndDay: [`(${THE} )?{weekday} {day}{end}`],
     weekdayPastTomorrow: [`(${THE} )?próximo {weekday}`, `${THE} {weekday} (que viene|próximo)`],
     nextWeek: [`({by} )?${NEXT_WEEK}`, `${THE} {weekday} de ${NEXT_WEEK}`],
     nextMonth: [`${THE} (próximo mes|mes que viene)`],
-    weekend: [`(${THE}|({by} )?este) fin de semana`],
-    endOfMonth: ['({by}|a) (fin|finales|final) de mes'],
-    fromNow: ['(en|dentro de) {count} {unit}'],
+    weekend: [`(${THE}|({by} )?este) (fin de semana|finde)`],
+    endOfWeek: ['({by} )?esta semana'],
+    endOfMonth: [`${END_OF} (mes|{month}(?! (de )?\\d))`],
+    endOfYear: [`${END_OF} año`],
+    fromNow: ['(en|dentro de) ({count} |(?=quince)){unit}'],
     calendar: [
-      `(${THE} )?({dayName} |día )?{day}( de)? {month}(( del?)? {year})?`,
+      `(${THE} |{by} )?({dayName} |día )?{day}( de)? {month}(( del?)? {year})?`,
       `${THE} {day}/{monthNumber}(/{year})?`,
       '{day}/{monthNumber}/{year}',
       `${THE} {year}-{monthNumber}-{day}`,
@@ -42,7 +60,7 @@ export const es: Language = {
     every: [
       'cada ({count} )?{unit}( los {weekdays})?',
       'tod[oa]s l[oa]s {unit}',
-      '(cada|(todos )?los) {pluralWeekdays}',
+      `(cada|(todos )?los) {pluralWeekdays}${PART_OF_DAY}`,
       'cada (mañana|noche)|todas las (mañanas|noches)',
       'el (día )?{day} de cada mes',
       'una vez (al|a la|por) {unit}',
@@ -52,5 +70,6 @@ export const es: Language = {
       '(cada|(todos )?los) días? (laborables?|hábil(es)?)',
       'entre semana|de lunes a viernes',
     ],
+    weekends: ['cada fin de semana', '(todos )?los fines de semana'],
   },
 };

@@ -1,9 +1,10 @@
 import type { Language } from './language';
 
 const PART_OF_DAY = '( aamulla| aamupäivällä| iltapäivällä| illalla)?';
-const ON_WEEKDAY = `{weekday}(na${PART_OF_DAY}|ksi|(hin|on) mennessä|sta alkaen)`;
+const ON_WEEKDAY = `{weekday}(na${PART_OF_DAY}|(-| )?(aamuna|iltapäivänä|iltana)|ksi|(hin|on) mennessä|sta alkaen)`;
 const BEFORE_DATE = '({by} )?(({dayName}|{weekday}na) )?';
 const AFTER_DATE = '( mennessä| alkaen)?';
+const END = '(lopussa|loppuun mennessä)';
 
 export const fi: Language = {
   weekdays: [
@@ -21,34 +22,48 @@ export const fi: Language = {
     .split(' ')
     .map((stem) => `${stem}(kuuta|kuun|kuu|k)?`),
   units: [
-    'päivä[nä]?',
-    'viikkoa?|viikon|viikossa',
-    'kuukau(si|den|tta|dessa)|kuussa|kuu',
+    'päivä[nä]?|pv',
+    'viikkoa?|viikon|viikossa|vkon?',
+    'kuukau(si|den|tta|dessa)|kuussa|kuu|kk',
     'vuosi|vuoden|vuodessa',
+    'kahdessa viikossa',
+    'kvartaali(n|ssa)?',
+    'puolen vuoden|puolessa vuodessa',
   ],
-  adverbs: ['päivittäin', 'viikoittain', 'kuukausittain', 'vuosittain'],
+  adverbs: [
+    ...['päivittäin', 'viikoi?ttain', 'kuukausittain', 'vuosittain', 'vuoroviikoin'],
+    ...['neljännesvuosittain|kvartaaleittain', 'puolivuosittain'],
+  ],
   counts: [
     ...['yhden', 'kahden|parin|toinen', 'kolmen|kolmas', 'neljän|neljäs', 'viiden', 'kuuden'],
     ...['seitsemän', 'kahdeksan', 'yhdeksän', 'kymmenen'],
   ],
   nearDays: [
-    'tänään|tänä iltana',
-    'huomenna|huomiseksi|huomiseen mennessä',
+    'tänään|tänä (iltana|iltapäivänä)',
+    'huomenna|huomen( )?(aamulla|illalla)|huomiseksi|huomiseen mennessä',
     'ylihuomenna|ylihuomiseksi|ylihuomiseen mennessä',
   ],
   and: 'ja',
-  by: 'viimeistään|alkaen|eräpäivä',
-  notAfter: 'viime|edellisenä|ei|tai|versio|versioon|luku|kohta|klo|kello',
-  notBefore: 'tai|asti|jälkeen|(pidet|sovit|tul|saapun|ol)(ty|yn|tu|un|lut|leen|ut|een)',
+  by: 'viimeistään|viim\\.|alkaen|(eräpäivä|deadline|dl):?',
+  notAfter:
+    'viime|edellisenä|ei|tai|versio|versioon|luku|kohta|pykälä|sivu|tehtävä|huone|klo|kello|' +
+    'ensi?|muutaman|\\w+(toista|kymmenen\\w*)',
+  // A participle takes the date for its own: "huomenna alkava kampanja".
+  notBefore:
+    'tai|asti|jälkeen|(pidet|sovit|tul|saapun|ol)(ty|yn|tu|un|lut|leen|ut|een)|' +
+    '\\w{2,}[aeouy]va[nt]? \\S+',
+  clauseOpeners: 'että|jos|miksi|onko|oliko|voiko|sopiiko|käykö|\\w+(aa|ee|uu|yy|vat)ko',
   dates: {
     nearDay: [`({by} )?{nearDay}${PART_OF_DAY}`],
-    weekday: [`({by} )?(tänä )?${ON_WEEKDAY}`],
-    weekdayPastTomorrow: [`({by} )?ensi ${ON_WEEKDAY}`],
-    nextWeek: ['({by} )?ensi viiko(lla|ksi)', `({by} )?ensi viiko(n|lla) ${ON_WEEKDAY}`],
-    nextMonth: ['({by} )?ensi kuussa'],
-    weekend: ['({by} )?(tänä |ensi )?viikonloppuna'],
-    endOfWeek: ['(?<!ensi )(tämän )?viikon loppuun mennessä'],
-    endOfMonth: ['(?<!ensi )(tämän )?kuun (lopussa|loppuun mennessä)'],
+    weekday: [`({by} )?(tänä |tämän viikon )?${ON_WEEKDAY}`, 'ennen {weekday}t?a'],
+    weekdayPastTomorrow: [`({by} )?ensi? ${ON_WEEKDAY}`],
+    nextWeek: ['({by} )?ensi? viiko(lla|ksi)', `({by} )?ensi? viiko(n|lla) ${ON_WEEKDAY}`],
+    nextMonth: ['({by} )?ensi? kuussa'],
+    weekend: ['({by} )?(tänä |ensi? )?viikonloppuna'],
+    endOfWeek: ['(tämän )?viikon loppuun mennessä', '(vielä )?tällä viikolla'],
+    endOfNextWeek: [`ensi? viikon ${END}`],
+    endOfMonth: [`((tämän )?kuun|{month}) ${END}`],
+    endOfYear: [`(tämän )?vuoden ${END}`],
     fromNow: ['({count} )?{unit} (päästä|kuluttua|kuluessa|sisällä)'],
     calendar: [
       `${BEFORE_DATE}{day}\\.{monthNumber}\\.({year})?${AFTER_DATE}`,
@@ -60,7 +75,7 @@ export const fi: Language = {
   repeats: {
     every: [
       'joka ({count} )?{unit}( {pluralWeekdays})?',
-      'joka ({count} )?{weekdays}',
+      'joka ({count} )?{weekdays}((-| )?(aamu|ilta))?',
       'joka (aamu|ilta)',
       'joka (kuun|kuukauden) {day}\\.( päivä| päivänä)?',
       '({count} )?{unit} välein',
@@ -69,5 +84,6 @@ export const fi: Language = {
       '{adverb}',
     ],
     workdays: ['joka arkipäivä', 'arkisin|arkipäivisin'],
+    weekends: ['joka viikonloppu', 'viikonloppuisin'],
   },
 };

@@ -9,9 +9,9 @@ export interface Language {
   /** The ending that makes "Monday" into "Mondays". */
   weekdayPlural: string;
   months: string[];
-  /** Day, week, month and year, in every form that the patterns need. */
+  /** Day, week, month, year, fortnight, quarter and half year, in every form that is needed. */
   units: string[];
-  /** "Daily", "weekly", "monthly" and "yearly". */
+  /** "Daily", "weekly" and so on, one for each of `units`. */
   adverbs: string[];
   /** From one, cardinal and ordinal. */
   counts: string[];
@@ -23,6 +23,8 @@ export interface Language {
   /** Next to these words a date is what the task is about, not when it is due. */
   notAfter: string;
   notBefore: string;
+  /** So it is anywhere in the clause that one of these opens: "Ask if Ann works on Friday". */
+  clauseOpeners: string;
   dates: Partial<Record<DateMeaning, string[]>>;
   repeats: Record<RepeatMeaning, string[]>;
 }
@@ -35,9 +37,12 @@ export type DateMeaning =
   | 'nextMonth'
   | 'weekend'
   | 'endOfWeek'
+  | 'endOfNextWeek'
   | 'endOfMonth'
+  | 'endOfYear'
+  | 'weekdayAndDay'
   | 'fromNow'
   | 'calendar'
   | 'eitherOrder';
 
-export type RepeatMeaning = 'every' | 'workdays';
+export type RepeatMeaning = 'every' | 'workdays' | 'weekends';

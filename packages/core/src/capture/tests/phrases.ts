@@ -37,6 +37,21 @@ export const PHRASES = {
     Rent [every month on the 1st] | 02-01 | 1 month
     Rent [every month] [from 1 Feb] | 02-01 | 1 month
     Flowers [every 14 Feb] | 02-14 | 1 year
+    Send the deck [by Fri] | 01-08
+    Lunch [Friday 15th] | 01-15
+    Report [by the end of next week] | 01-15
+    Budget [by end of March] | 03-31
+    Close the books [by end of year] | 12-31
+    VAT [quarterly] | 01-07 | 3 month
+    Sync [every 2nd week] | 01-07 | 2 week
+    Clean [every weekend] | 01-09 | 1 week 6
+    If it came, pay [by Friday] | 01-08
+    Ask if Ann works on Friday
+    Lunch Friday 14th
+    Fix Today view
+    Plan next week
+    Holiday 15 March - 20 March
+    Pay invoice dated 15 January
     Read The 5th Season
     Call Jan
     Call Jan 3 times
@@ -85,6 +100,13 @@ export const PHRASES = {
     Siivous [joka toinen viikko] | 01-07 | 2 week
     Huolto [3 kuukauden välein] | 01-07 | 3 month
     Vuokra [joka kuun 5. päivä] | 02-05 | 1 month
+    Huolto [puolen vuoden päästä] | 07-07
+    Soita [ens maanantaina] | 01-11
+    Tarjous [ensi viikon loppuun mennessä] | 01-15
+    Soita kahdentoista päivän päästä
+    Kysy onko Anna töissä perjantaina
+    Tarkista huomenna alkava kampanja
+    Loma 15.3. - 20.3.
     Päivitä versio 2.3
     Päivitä versio 2.3.
     Tilaa maanantaipalaverin kahvit
@@ -121,6 +143,11 @@ export const PHRASES = {
     Simma [på måndagar] | 01-11 | 1 week 1
     Post [varje vardag] | 01-07 | 1 week 12345
     Hyra [den 25:e varje månad] | 01-25 | 1 month
+    Faktura [15 jan.] | 01-15
+    Gym [mån och ons varje vecka] | 01-11 | 1 week 13
+    Flytta mötet till fredag
+    Öppet måndag till fredag
+    Artikel om en dag på kontoret
     Köp fredagsmys
     Skriv måndagens protokoll
     Anteckningar från i fredags
@@ -157,6 +184,13 @@ export const PHRASES = {
     Putzen [alle zwei Wochen] | 01-07 | 2 week
     Post [werktags] | 01-07 | 1 week 12345
     Miete [jeden 1. des Monats] | 02-01 | 1 month
+    Kino [am Freitagabend] | 01-08
+    Bericht [bis Ende nächster Woche] | 01-15
+    Putzen [14-tägig] | 01-07 | 2 week
+    Fragen ob Anna am Freitag arbeitet
+    Urlaub vom 15.3. bis 20.3.
+    Heute eingegangene Rechnung prüfen
+    Mail an Frau Montag
     Mach es so
     Guten Morgen sagen
     Yoga am Morgen
@@ -193,6 +227,10 @@ export const PHRASES = {
     Regar [cada dos semanas] | 01-07 | 2 week
     Correo [de lunes a viernes] | 01-07 | 1 week 12345
     Alquiler [el 1 de cada mes] | 02-01 | 1 month
+    Dentista [el martes 19] | 01-19
+    Regar [cada quince días] | 01-07 | 2 week
+    Preguntar si Ana trabaja el viernes
+    Cita en el hospital 12 de Octubre
     Viaje al mar
     Correr por la mañana
     Revisar el correo de esta mañana

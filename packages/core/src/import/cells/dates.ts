@@ -1,8 +1,8 @@
-import { fold } from '../../capture/fold';
 import { grammarOf } from '../../capture/grammar';
 import { calendarDay } from '../../capture/meanings';
 import { instant } from '../../schemas/fields';
 import { LOCALES } from '../../schemas/user';
+import { fold } from '../../search/fold';
 import { addDays, dateOf, type Day } from '../../time/days';
 import type { DateOrder, DateQuestion } from '../reading';
 import type { Row } from '../table/readTable';
@@ -12,18 +12,20 @@ const TIME = /(?<=\d\D*)(t|\s)\d\d?(:\d\d.*|\.\d\d(\.\d\d)?|\s?[ap]m)$/;
 const YEAR_FIRST = /^\D*(\d{4})(?:[-/.](\d\d?)[-/.](\d\d?)|(\d\d)(\d\d))\D*$/;
 // With dashes the year needs four digits: 27-01-15 is 2027 in Sweden and 2015 elsewhere.
 const YEAR_LAST = /^\D*(\d\d?)([/.]|-(?=.*\d{4})) ?(\d\d?)\2 ?(\d{4}|\d\d)\D*$/;
+/** In "15-17 Jan" and "Jan 15 or 16" the second number is no year. */
+const DAY_RANGE = /\d[a-z.]{0,2} ?([-/&+]|\b(to|or|and|tai|till|bis|al|[oy])\b) ?\d\d?(?!\d)/;
 /** A spreadsheet counts days from here, and shows the count when a cell has lost its format. */
 const SERIAL_ZERO = '1899-12-30';
 
 function dayFrom(year = '', month: string | number = '', day = '') {
-  const fullYear = year.length === 2 ? `20${year}` : year;
+  const fullYear = year.length === 2 ? `${year < '70' ? 20 : 19}${year}` : year;
   return /^(19|2\d)\d\d$/.test(fullYear) ? calendarDay(+fullYear, +month, +day) : null;
 }
 
 /** "15 Jan 2027", "Friday, January 15th, 2027", "15. tammikuuta 2027", "15-ene-27" */
 function withMonthName(text: string) {
   const [first = '', second, extra] = text.match(/\d+/g) ?? [];
-  if (!second || extra) return null;
+  if (!second || extra || DAY_RANGE.test(text)) return null;
   // From the end, because a Spanish Tuesday is "mar" too.
   for (const word of (text.match(/[a-z]{3,}/g) ?? []).reverse()) {
     for (const locale of LOCALES) {

@@ -21,6 +21,13 @@ const MIDNIGHT = /^(0?0:00|12:00.*am)/i;
 
 const hasTimeOfDay = (text: string) => !MIDNIGHT.test(TIME_OF_DAY.exec(text)?.[0] ?? '0:00');
 
+/** "15.1", "15/1" and Excel's "15-Jan" are no dates in a title, but in a column of dates they are. */
+const asPhrase = (text: string) =>
+  text
+    .replace(/^\d\d?\.\d\d?$/, '$&.')
+    .replace(/^\d\d?\/\d\d?$/, 'by $&')
+    .replace(/^(\d\d?)-(?=\D+$)/, '$1 ');
+
 /** Words that say when and nothing else, such as "every Friday at 2pm". */
 function readWords(text: string, locales: readonly Locale[], today: Day) {
   for (const locale of text.length > LONGEST_PHRASE ? [] : locales) {
@@ -47,7 +54,7 @@ export function scheduler(dates: DateReader, today: Day) {
   function wordsOf(text: string, locale?: Locale) {
     const key = `${locale} ${text}`;
     if (known.has(key) || misses > MAX_MISSES) return known.get(key);
-    const found = readWords(text, locale ? [locale] : LOCALES, today);
+    const found = readWords(asPhrase(text), locale ? [locale] : LOCALES, today);
     if (!found) misses += 1;
     known.set(key, found);
     return found;

@@ -6,6 +6,10 @@ import type { Entry, Reading, Skip } from '../reading';
 import { shortened } from './shortened';
 
 const SUMMARY_MAX = 10_000;
+/** A spreadsheet saves a long number as 3.58401E+11, and its last digits are gone. */
+const ROUNDED_NUMBER = /\dE\+\d+$/i;
+/** Apple's address book wraps a pasted number in these. */
+const DIRECTION_MARKS = /[\u200E\u200F\u202A-\u202E]/g;
 
 /** A contact as a file has it. The preferred address and number come first. */
 export interface ContactDraft {
@@ -37,9 +41,15 @@ export function contactEntries(
     const addresses = draft.emails.map(addressIn);
     const invalid = draft.emails.filter((_, index) => !addresses[index]);
     const [email = null, ...otherEmails] = new Set(addresses.filter(Boolean));
-    const [phone = '', ...otherPhones] = new Set(draft.phones);
+    const numbers = draft.phones.map((text) => text.replace(DIRECTION_MARKS, '').trim());
+    const rounded = numbers.filter((text) => ROUNDED_NUMBER.test(text));
+    const [phone = '', ...otherPhones] = new Set(
+      numbers.filter((text) => !ROUNDED_NUMBER.test(text)),
+    );
     const name = draft.name || draft.company || email || phone;
-    const rest = [...draft.notes, ...otherEmails, ...invalid, ...otherPhones].join('\n');
+    const rest = [...draft.notes, ...otherEmails, ...invalid, ...otherPhones, ...rounded].join(
+      '\n',
+    );
     if (!name) {
       skipped.push({ row, reason: 'noName', text: rest });
       continue;
@@ -56,6 +66,7 @@ export function contactEntries(
     else entries.set(id, { row, intent: creating('contact', id, fields) });
 
     for (const text of invalid) skipped.push({ row, reason: 'email', text });
+    for (const text of rounded) skipped.push({ row, reason: 'phone', text });
     if (!rest) continue;
     const summary = shortened(rest, SUMMARY_MAX, row, skipped);
     const note = creating('activity', deriveId('imported-note', id, summary), {

@@ -7,7 +7,7 @@ import type { Table } from '../table/readTable';
 import { roleOf, type ContactRole } from '../table/roles';
 
 // Google puts ":::" between the values of one cell.
-const BETWEEN_EMAILS = /:::|[;\n]|,(?=\s*[^\s,]+@)/;
+const BETWEEN_EMAILS = /:::|[;\n]|[,/](?=\s*[^\s,/]+@)| (?<=@\S+ )(?=\s*[^\s<]+@)/;
 const BETWEEN_PHONES = /:::|[;\n]/;
 
 /** Beside only one part of a name, "Name" and "Nombre" are the other part. */
@@ -26,7 +26,7 @@ const valuesIn = (cells: Cell[], separator: RegExp) =>
     .filter((value) => !saysNothing(value));
 
 export function readContactSheet(table: Table, { roles }: Layout, { now }: ReadOptions): Reading {
-  const { cell, cells } = columnsBy<ContactRole>(table, roles);
+  const { cells } = columnsBy<ContactRole>(table, roles);
   // A mobile number comes before the office's, and "E-mail" before "E-mail 2".
   const ranks = new Map(
     table.header.cells.map((label) => [
@@ -37,7 +37,11 @@ export function readContactSheet(table: Table, { roles }: Layout, { now }: ReadO
   const bestFirst = (a: Cell, b: Cell) => (ranks.get(a.label) ?? 0) - (ranks.get(b.label) ?? 0);
 
   const drafts = table.rows.map((row) => {
-    const text = (role: ContactRole) => cell(row, role).text;
+    const text = (role: ContactRole) =>
+      cells(row, role)
+        .map((cell) => cell.text)
+        .filter((part) => !/^[-–—?]+$/.test(part))
+        .join(' ');
     return {
       row: row.number,
       name: fullName(text('name'), text('firstName'), text('middleName'), text('lastName')),

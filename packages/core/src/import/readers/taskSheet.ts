@@ -1,9 +1,6 @@
-import { flagsOf } from '../../matrix/quadrants';
-import { taskFields } from '../../schemas/records';
 import { dayOf } from '../../time/days';
-import { dateReader, type DateReader } from '../cells/dates';
+import { dateReader } from '../cells/dates';
 import { scheduler } from '../cells/schedule';
-import { levelOf, quadrantNamed, saysNothing, statusOf } from '../cells/words';
 import {
   draftTask,
   keepInNotes,
@@ -13,10 +10,11 @@ import {
 } from '../drafts/taskDraft';
 import { taskEntries } from '../drafts/taskEntries';
 import type { Reading, ReadOptions } from '../reading';
-import { columnsBy, leftOver, rowText, type Cell } from '../table/columns';
+import { columnsBy, filledColumns, leftOver, rowText, type Cell } from '../table/columns';
 import type { Layout } from '../table/layout';
 import type { Table } from '../table/readTable';
-import type { TaskRole } from '../table/roles';
+import { hintOf, type TaskRole } from '../table/roles';
+import { fieldsOf } from './taskCells';
 
 const TOTAL = /^((grand )?total|yhteensä|summa|totalt|summe|gesamt):?$/i;
 const STEP_LINE = /^ *(?:[-*•] +)?(?:\[([ x]?)\] *)?(\S.*)/gim;
@@ -24,44 +22,19 @@ const STEP_LINE = /^ *(?:[-*•] +)?(?:\[([ x]?)\] *)?(\S.*)/gim;
 const stepsIn = (text: string) =>
   [...text.matchAll(STEP_LINE)].map(([, box = '', title = '']) => ({ title, done: !!box.trim() }));
 
-function fieldsOf(
-  task: TaskDraft,
-  cellOf: (role: TaskRole) => Cell,
-  dates: DateReader,
-): TaskDraft['fields'] {
-  function read<T>(role: TaskRole, parse: (text: string) => T | null | undefined) {
-    const cell = cellOf(role);
-    if (saysNothing(cell.text)) return undefined;
-    const value = parse(cell.text) ?? undefined;
-    if (value === undefined) keepInNotes(task, 'value', cell);
-    return value;
-  }
+/** A line of a typed list has a bullet or a tick box, as a step does. */
+function readListMarks(task: TaskDraft) {
+  const [line, more] = stepsIn(task.title);
+  if (!line || more) return;
+  task.title = line.title;
+  if (line.done) task.fields.status = 'DONE';
+}
 
-  const quadrant = read('quadrant', quadrantNamed)?.meaning;
-  const flag = (role: 'important' | 'urgent') => {
-    const level = read(role, levelOf)?.meaning;
-    return level ? level === 'high' : quadrant && flagsOf(quadrant)[role];
-  };
-  // A column named "Done" may hold the day on which it was.
-  const doneAt = dates.instant(cellOf('status').text);
-  const completedAt = read('completedAt', dates.instant) ?? doneAt;
-  const status = doneAt ? 'DONE' : read('status', statusOf)?.meaning;
-
-  return {
-    important: flag('important'),
-    urgent: flag('urgent'),
-    status: status ?? (completedAt ? 'DONE' : 'OPEN'),
-    completedAt,
-    delegateTo: read('delegateTo', String),
-    waitingFor:
-      read(
-        'waitingFor',
-        (text) => taskFields.shape.waitingFor.safeParse(quadrantNamed(text)?.meaning).data,
-      ) ?? null,
-    createdAt: read('createdAt', dates.instant),
-    lastReviewedAt: read('lastReviewedAt', dates.instant) ?? null,
-    sourceRef: read('sourceRef', (text) => taskFields.shape.sourceRef.safeParse(text).data) ?? null,
-  };
+/** Outlook files a task under many categories, of which the first becomes its project. */
+function setProject(task: TaskDraft, cell: Cell) {
+  const isSeveral = cell.text.includes(';') && hintOf(cell.label)?.meaning === 'categories';
+  task.project = isSeveral ? cell.text.slice(0, cell.text.indexOf(';')).trim() : cell.text;
+  if (isSeveral) task.notes.push(labelled(cell));
 }
 
 export function readTaskSheet(
@@ -77,7 +50,8 @@ export function readTaskSheet(
   );
   const { setDue, setRepeat } = scheduler(dates, dayOf(now));
   const skipped = leftOver(table, (column) => !roles[column]);
-  const hasOneNotesColumn = placesOf('notes').length === 1;
+  const hasOneNotesColumn =
+    filledColumns(table).filter(({ column }) => roles[column] === 'notes').length === 1;
   const parents = new Map<TaskDraft, TaskDraft | undefined>();
   const byTitle = new Map<string, TaskDraft>();
 
@@ -90,11 +64,12 @@ export function readTaskSheet(
     }
     const task = draftTask(row.number, title, {
       notes: cells(row, 'notes').map((notes) => (hasOneNotesColumn ? notes.text : labelled(notes))),
-      project: cellOf('project').text,
       contact: cellOf('contact').text,
       steps: stepsIn(cellOf('steps').text),
     });
-    task.fields = fieldsOf(task, cellOf, dates);
+    task.fields = fieldsOf(task, (role) => cells(row, role), dates);
+    if (roles.length === 1) readListMarks(task);
+    setProject(task, cellOf('project'));
     setDue(task, cellOf('dueDate'));
     setRepeat(task, cellOf('repeat'));
 

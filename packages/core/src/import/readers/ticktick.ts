@@ -22,7 +22,7 @@ function statusReader({ preamble }: Table) {
     .join('\n')
     .matchAll(/^(-?\d)\s(\w+)/gm);
   const statuses = new Map(
-    [...legend].map(([, code, name = '']) => [Number(code), statusOf(name)?.meaning]),
+    [...legend].map(([, code, name = '']) => [Number(code), statusOf(name)]),
   );
   return (code: number) =>
     statuses.get(code) ?? (code > 0 ? 'DONE' : code < 0 ? 'ARCHIVED' : 'OPEN');
@@ -69,7 +69,7 @@ export function readTickTick(table: Table, { now, dateOrder }: ReadOptions): Rea
         completedAt: dates.instant(text('completedtime')),
       },
     });
-    const isAllDay = levelOf(text('isallday'))?.meaning === 'high';
+    const isAllDay = levelOf(text('isallday')) === 'high';
     setDue(task, { label: '', text: localDue(text('duedate'), text('timezone'), isAllDay) });
     setRepeat(task, { label: '', text: text('repeat') });
     found.push({ task, id: text('taskid'), parentId: text('parentid'), order: number('order') });

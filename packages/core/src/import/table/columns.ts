@@ -29,7 +29,10 @@ export function columnsBy<Name extends string>(
       return column === undefined ? NO_CELL : cellAt(row, column);
     },
     cells: (row: Row, name: Name) =>
-      (places.get(name) ?? []).map((column) => cellAt(row, column)).filter(({ text }) => text),
+      places
+        .get(name)
+        ?.map((column) => cellAt(row, column))
+        .filter(({ text }) => text) ?? [],
   };
 }
 

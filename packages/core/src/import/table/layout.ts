@@ -8,10 +8,16 @@ export interface Layout {
   hasHeader: boolean;
 }
 
-const MANY_COLUMNS: readonly Role[] = ['notes', 'email', 'phone'];
+const MANY_COLUMNS: readonly Role[] = ['notes', 'status', 'lastName', 'email', 'phone'];
 const NAMING: readonly Role[] = ['title', 'name', 'firstName', 'lastName', 'company', 'email'];
 /** How strongly a column speaks for its kind of sheet. Any other counts as one. */
 const WEIGHTS: Partial<Record<Role, number>> = { dueDate: 4, email: 4, phone: 4, company: 2 };
+
+/** The column that serves in a task sheet without one made for the role. */
+const STAND_INS = [
+  { role: 'title', hint: 'description' },
+  { role: 'dueDate', hint: 'finishDate' },
+] as const;
 
 export const namesRows = (role: Role | null | undefined) => !!role && NAMING.includes(role);
 
@@ -28,8 +34,10 @@ export function guessRoles(kind: SheetKind, header: readonly string[]) {
       ? one.meaning
       : null,
   );
-  const description = header.findIndex((cell) => hintOf(cell)?.meaning === 'description');
-  if (kind === 'tasks' && !surest.has('title') && description >= 0) roles[description] = 'title';
+  for (const { role, hint } of kind === 'tasks' ? STAND_INS : []) {
+    const column = header.findIndex((cell) => hintOf(cell)?.meaning === hint);
+    if (!surest.has(role) && column >= 0) roles[column] = role;
+  }
   return roles;
 }
 
@@ -57,17 +65,30 @@ function bearsOut(roles: Layout['roles'], rows: readonly (readonly string[])[]) 
   return hasNames && (isMost(roles.filter(Boolean), roles) || isMost(even, rows));
 }
 
+/** A column headed "Item" or "Task" may only number the rows, beside the one that names them. */
+function guessTaskRoles(header: readonly string[], rows: readonly (readonly string[])[]) {
+  const roles = guessRoles('tasks', header);
+  const title = roles.indexOf('title');
+  if (rows.some((cells) => /[^\d.]/.test(cells[title] ?? ''))) return roles;
+  const others = guessRoles(
+    'tasks',
+    header.map((cell, column) => (column === title ? '' : cell)),
+  );
+  return others.includes('title') ? others : roles;
+}
+
 /** `isSure` is false for what may be any table: a price list has names, a bank statement dates. */
 export function guessLayout(header: readonly string[], rows: readonly (readonly string[])[]) {
   const hints = header.map((cell) => hintOf(cell)?.meaning);
-  const guesses = { tasks: guessRoles('tasks', header), contacts: guessRoles('contacts', header) };
+  const guesses = { tasks: guessTaskRoles(header, rows), contacts: guessRoles('contacts', header) };
   const saysTask = hints.includes('task');
   const kind =
     !saysTask && weightOf(guesses.contacts) > weightOf(guesses.tasks) ? 'contacts' : 'tasks';
   const roles = guesses[kind];
   const telling = roles.filter((role, column) => role && hints[column] !== 'anyDate');
   const knowsAll = header.every((cell, column) => !cell || roles[column]);
-  const layout: Layout = { kind, roles, hasHeader: true };
+  const isBareList = header.length === 1 && !roles[0];
+  const layout: Layout = { kind, roles: isBareList ? ['title'] : roles, hasHeader: !isBareList };
   const isTelling = saysTask || knowsAll || telling.length > 1 || roles.includes('email');
   return { layout, isSure: isTelling && bearsOut(roles, rows) };
 }

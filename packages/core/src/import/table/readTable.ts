@@ -26,7 +26,7 @@ const MAX_COLUMNS = 500;
 const MAX_LINES = 2 ** 20 + 1;
 
 /** A ruled line, or the fence around a table that was copied from a chat. */
-const DECORATION = /^(```\w*|-{3,}|={3,})$/;
+const DECORATION = /^(```\w*|-{3,}|:-+:?|-+:|={3,})$/;
 
 const clean = (cell: string) => unguarded(cell.trim().replace(DECORATION, '')).trim();
 

@@ -115,6 +115,8 @@ describe('dates', () => {
     '46402',
     '15.1.',
     'Jan 15',
+    '15/1',
+    '15-ene',
   ])('%s', (cell) =>
     expect(dueDates([cell])).toMatchObject({ days: ['2027-01-15'], question: undefined }),
   );
@@ -134,9 +136,12 @@ describe('dates', () => {
     expect(dueDates(['3/4/2027'], { dateOrder: 'monthFirst' }).days).toEqual(['2027-03-04']);
   });
 
-  test.each(['31.2.2027', 'soon', '27-01-15', '0000-01-01'])('%s stays in the notes', (cell) => {
-    expect(dueDates([cell]).tasks).toMatchObject([{ dueDate: null, notes: `Due: ${cell}` }]);
-  });
+  test.each(['31.2.2027', 'soon', '27-01-15', '0000-01-01', '15-17 Jan'])(
+    '%s stays in the notes',
+    (cell) => {
+      expect(dueDates([cell]).tasks).toMatchObject([{ dueDate: null, notes: `Due: ${cell}` }]);
+    },
+  );
 
   test.each(['None', '1/1/4501', '-'])('%s is no date', (cell) => {
     expect(dueDates([cell]).tasks).toMatchObject([{ dueDate: null, notes: null }]);
