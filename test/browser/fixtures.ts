@@ -11,7 +11,7 @@ import {
 import { rememberSignIn } from './device';
 
 /** The dev entry's export: the real app with the stand-ins handed in. */
-export const WEB_ROOT = join(__dirname, '../../dev/dist');
+const WEB_ROOT = join(__dirname, '../../dev/dist');
 
 export interface OpenOptions extends AccountOptions {
   path?: string;

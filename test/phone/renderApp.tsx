@@ -49,6 +49,7 @@ export async function createPhone({
         token: bearer.token,
         body: data,
       });
+      if (reply.error?.code === 'UNAUTHENTICATED') bearer.onRejected?.();
       if (!reply.success) throw new Refusal(reply.error.code, reply.error.details);
       return reply.data;
     },

@@ -2,7 +2,6 @@ import { enGB } from 'date-fns/locale/en-GB';
 import about from './about.json';
 import assistant from './assistant.json';
 import auth from './auth.json';
-import capture from './capture.json';
 import common from './common.json';
 import crm from './crm.json';
 import daily from './daily.json';
@@ -28,7 +27,6 @@ export default {
     about,
     assistant,
     auth,
-    capture,
     common,
     crm,
     daily,

@@ -3,7 +3,6 @@ import type { Language } from '../language';
 import about from './about.json';
 import assistant from './assistant.json';
 import auth from './auth.json';
-import capture from './capture.json';
 import common from './common.json';
 import crm from './crm.json';
 import daily from './daily.json';
@@ -29,7 +28,6 @@ export default {
     about,
     assistant,
     auth,
-    capture,
     common,
     crm,
     daily,
