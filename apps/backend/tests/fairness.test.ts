@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ITEM_ENTITIES, creating, deleting } from '@fourmost/core';
+import bcrypt from 'bcrypt';
 import pg from 'pg';
 import { editOf, syncBody } from '../../../test/support/edits';
 import { eventually, serverForTests } from '../../../test/support/jest';
+import { hashPassword } from '../src/services/secret.service';
 
 const clock = jest.fn(Date.now);
 const server = serverForTests({ now: clock });
@@ -53,4 +55,19 @@ test('no mix of edits fills a connection with prepared statements', async () => 
   const names = await server.db('pg_prepared_statements').pluck('name');
   expect(names.length).toBeGreaterThan(0);
   expect(names.length).toBeLessThanOrEqual(100);
+});
+
+test('a burst of sign-ins leaves a worker thread free', async () => {
+  const hash = jest.spyOn(bcrypt, 'hash').mockResolvedValue('hash');
+  const burst = Array.from({ length: 10 }, () => hashPassword('long enough'));
+  expect(hash).toHaveBeenCalledTimes(3);
+  await Promise.all(burst);
+  expect(hash).toHaveBeenCalledTimes(10);
+  hash.mockRestore();
+});
+
+test('a password of endless accents is refused before it is normalised', async () => {
+  const body = { email: 'aino@example.com', password: `a${'\u0301\u0323'.repeat(1000)}` };
+  const { error } = (await server.request('POST', '/auth/login', { body })).body;
+  expect(error.details.fields).toEqual({ password: { kind: 'passwordTooLong' } });
 });

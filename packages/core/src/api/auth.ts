@@ -7,6 +7,8 @@ export const CODE_MINUTES = 15;
 export const PASSWORD_MIN = 8;
 /** bcrypt silently ignores whatever follows. */
 const PASSWORD_MAX_BYTES = 72;
+/** Room for any password in decomposed form. Normalising far longer text can take minutes. */
+const TYPED_PASSWORD_MAX = 1000;
 
 export const fitsPasswordLimit = (text: string) =>
   new TextEncoder().encode(text).length <= PASSWORD_MAX_BYTES;
@@ -39,7 +41,10 @@ export const verifyRequest = z.object({
 
 export const loginRequest = z.object({
   email,
-  password: z.string({ error: 'required' }).min(1, 'required'),
+  password: z
+    .string({ error: 'required' })
+    .min(1, 'required')
+    .max(TYPED_PASSWORD_MAX, 'passwordTooLong'),
   deviceName,
 });
 

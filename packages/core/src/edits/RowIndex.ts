@@ -14,7 +14,9 @@ export class RowIndex implements RowSource {
 
   /** Entity by entity, both in the order first put. An Undo relies on parents coming first. */
   get rows() {
-    return Object.values(this.byId).flatMap((rows) => [...rows.values()]);
+    const all: Row[] = [];
+    for (const rows of Object.values(this.byId)) rows.forEach((row) => all.push(row));
+    return all;
   }
 
   get(entity: Entity, id: string) {

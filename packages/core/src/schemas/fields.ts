@@ -15,17 +15,14 @@ export const fitsLength = (text: string, max: number) =>
 const atMost = (max: number) =>
   z.refine<string>((text) => fitsLength(text, max), { error: 'tooLong', params: { max } });
 
-export const longText = (max: number) =>
-  z
-    .string()
-    .overwrite((text) => text.replace(UNSTORABLE, ''))
-    .check(atMost(max));
+const storableText = z
+  .string({ error: (issue) => (issue.input == null ? 'required' : 'invalid') })
+  .overwrite((text) => text.replace(UNSTORABLE, ''));
+
+export const longText = (max: number) => storableText.check(atMost(max));
 
 export const line = (max: number) =>
-  z
-    .string({ error: (issue) => (issue.input == null ? 'required' : 'invalid') })
-    .overwrite((text) => text.replace(UNSTORABLE, '').replace(LINE_BREAKS, ' ').trim())
-    .check(atMost(max));
+  storableText.overwrite((text) => text.replace(LINE_BREAKS, ' ').trim()).check(atMost(max));
 
 export const requiredLine = (max: number) => line(max).min(1, 'required');
 
@@ -51,10 +48,12 @@ const hasFourDigitYear = (text: string) => /^[1-9]\d{3}-/.test(text);
 /** A calendar day, `YYYY-MM-DD`. It is never an instant, so no time zone can move it. */
 export const day = z.iso.date('invalidDate').refine(hasFourDigitYear, 'invalidDate');
 
+const isInUtcMilliseconds = (text: string) => /\.\d{3}Z$/.test(text);
+
 /** One spelling per instant, so that instants compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'invalidDate', abort: true })
-  .overwrite((text) => new Date(text).toISOString())
+  .overwrite((text) => (isInUtcMilliseconds(text) ? text : new Date(text).toISOString()))
   .refine(hasFourDigitYear, 'invalidDate');
 
 export const wholeNumber = (min: number, max: number) =>
