@@ -9,7 +9,7 @@ import { neverCache, securityHeaders } from './middlewares/security.middleware';
 import { apiRoutes } from './routes/api.routes';
 import { appLinkRoutes } from './routes/appLink.routes';
 import { healthRoutes } from './routes/health.routes';
-import { webRoutes } from './routes/web.routes';
+import { holdsWebApp, webRoutes } from './routes/web.routes';
 
 // A reply is compressed once and read once, so speed is worth more than its last few percent.
 const FAST_COMPRESSION = {
@@ -29,6 +29,7 @@ export function createApp(context: Context) {
     .use('/api', allowApp, neverCache, compression(FAST_COMPRESSION), apiRoutes(context), notFound)
     .use('/health', neverCache, healthRoutes(context), notFound)
     .use('/.well-known', appLinkRoutes(settings), notFound);
-  if (webRoot) app.use(compression(), webRoutes(webRoot));
+  if (webRoot && holdsWebApp(webRoot)) app.use(compression(), webRoutes(webRoot));
+  else if (webRoot) logger.warn('The web app is not built, so only the API is served.');
   return app.use(notFound, handleErrors(logger));
 }

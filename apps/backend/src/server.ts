@@ -1,6 +1,5 @@
 // First, so that every schema is compiled: validation is much of what a long replay costs.
 import 'zod/compile';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import { createLogger } from './config/logger';
@@ -10,13 +9,6 @@ import { storeVerifiers } from './services/billing/storeVerifiers';
 import { startServer } from './startServer';
 
 const logger = createLogger('info');
-
-function findWebApp() {
-  const root = path.resolve(__dirname, '../../mobile/dist');
-  if (existsSync(path.join(root, 'index.html'))) return root;
-  logger.warn('The web app is not built, so only the API is served. Run npm run build.');
-  return undefined;
-}
 
 async function main() {
   dotenv.config({ quiet: true });
@@ -28,7 +20,7 @@ async function main() {
   const server = await startServer({
     settings,
     logger,
-    webRoot: findWebApp(),
+    webRoot: path.resolve(__dirname, '../../mobile/dist'),
     verifiers: storeVerifiers(settings),
   });
   // Not awaited: signed-in users need no mail, so an outage must not hold up the start.

@@ -157,6 +157,15 @@ test.each([
   expect([response.status, (await response.json()).error.code]).toEqual([400, 'INVALID']);
 });
 
+test.each([
+  ['{"body":', 'invalid'],
+  ['{}', 'required'],
+])('the note %s is refused with its problem', async (body, kind) => {
+  const headers = { authorization: `Bearer ${account.token}`, 'content-type': 'application/json' };
+  const response = await fetch(`${server.url}/api/notes`, { method: 'POST', headers, body });
+  expect((await response.json()).error.details.fields).toEqual({ body: { kind } });
+});
+
 test('a list too large to hold is refused, and a shorter one is served', async () => {
   await server.db.raw(
     `insert into notes (user_id, id, version, bytes, stamps, created_at, updated_at, body)

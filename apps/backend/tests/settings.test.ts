@@ -39,3 +39,9 @@ test.each([
     new Error(`Wrong settings: ${name} ${problem}.`),
   );
 });
+
+test('a provider that is half set up stops the start', () => {
+  expect(() => readSettings({ ...VALID, GOOGLE_CLIENT_ID: 'id' })).toThrow(
+    'GOOGLE_CLIENT_SECRET is missing',
+  );
+});

@@ -2,6 +2,7 @@ import { LOCALES } from '@fourmost/core';
 import bcrypt from 'bcrypt';
 import { newEmail } from '../../../test/contract/backends';
 import { serverForTests } from '../../../test/support/jest';
+import { checkMailer } from '../src/config/mailer';
 import { createRateLimiter } from '../src/services/rateLimit.service';
 
 // Behind a proxy, so that each test can call from network addresses of its own.
@@ -118,7 +119,10 @@ const failMail = (error: object) =>
 test.each([
   ['down', { code: 'ESOCKET' }],
   ['busy', { command: 'CONN', responseCode: 421, response: '421 4.3.2 Try later' }],
-  ['no relay', { command: 'RCPT TO', responseCode: 550, response: '550 5.7.1 Relaying denied' }],
+  [
+    'not relaying',
+    { command: 'RCPT TO', responseCode: 550, response: '550 5.7.1 Relaying denied' },
+  ],
 ])(
   'a mail server that is %s stores no code and costs none of the five mails',
   async (_name, error) => {
@@ -130,6 +134,15 @@ test.each([
     expect((await post('link', { email })).status).toBe(200);
   },
 );
+
+test('the check at start warns only of a mail server that cannot be used', async () => {
+  await checkMailer(server.context);
+  jest.spyOn(server.context.mailer, 'verify').mockRejectedValue({ code: 'EAUTH' });
+  await checkMailer(server.context);
+  expect(server.logs.filter((line) => line.includes('SMTP_URL'))).toEqual([
+    expect.stringContaining('EAUTH'),
+  ]);
+});
 
 test('an address that the mail server does not know is a wrong address, not an outage', async () => {
   failMail({ command: 'RCPT TO', responseCode: 550, response: '550 5.1.2 Domain not found' });

@@ -123,8 +123,11 @@ describe('the cost of a sync', () => {
     }).toEqual({ idle: 1, oneEdit: 3, manyEdits: 3, manyCascades: 4, fetch: 4 });
   });
 
-  test('is a few rows, however many the account has', async () => {
+  test('is a few rows, however many the account has and the statistics miss', async () => {
+    await server.db.raw('truncate users cascade; alter table tasks set (autovacuum_enabled = off)');
     const account = await server.createAccount();
+    await server.apply(account, tasks(20));
+    await server.db.raw('analyze');
     const { user } = account;
     const all = [...tasks(1500, { status: 'DONE', important: true }), ...tasks(1500)];
     await server.apply(account, all);

@@ -62,3 +62,12 @@ test('the API is never cached, and answers only the origins that it was given', 
   });
   expect(await from('https://other.test')).not.toHaveProperty('access-control-allow-origin');
 });
+
+describe('before the web app is built', () => {
+  const unbuilt = serverForTests({ webRoot: path.join(webRoot, 'missing') });
+
+  test('a page is NOT_FOUND, and the log says why', async () => {
+    await supertest(unbuilt.url).get('/sign-in').expect(404);
+    expect(unbuilt.logs[0]).toContain('The web app is not built');
+  });
+});

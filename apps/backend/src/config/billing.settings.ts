@@ -34,19 +34,3 @@ export const billingSettings = z.object({
 });
 
 export type BillingSettings = z.output<typeof billingSettings>;
-
-const STORE_SETTINGS = [
-  ['APP_STORE_ISSUER_ID', 'APP_STORE_KEY_ID', 'APP_STORE_PRIVATE_KEY'],
-  ['PLAY_CLIENT_EMAIL', 'PLAY_PRIVATE_KEY'],
-] as const;
-
-/** A store that is half set up stops the start, rather than quietly selling nothing. */
-export function requireWholeStores(settings: BillingSettings, context: z.RefinementCtx) {
-  for (const names of STORE_SETTINGS) {
-    const missing = names.filter((name) => !settings[name]);
-    if (missing.length === names.length) continue;
-    for (const name of missing) {
-      context.addIssue({ code: 'custom', path: [name], message: 'is missing' });
-    }
-  }
-}

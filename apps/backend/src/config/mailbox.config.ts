@@ -1,13 +1,10 @@
 import { z } from 'zod';
 
-const optional = z.string().trim().optional();
-
-/** A provider that lacks either of its two is not set up. */
 export const mailboxSettings = z.object({
-  GOOGLE_CLIENT_ID: optional,
-  GOOGLE_CLIENT_SECRET: optional,
-  MICROSOFT_CLIENT_ID: optional,
-  MICROSOFT_CLIENT_SECRET: optional,
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+  MICROSOFT_CLIENT_ID: z.string().optional(),
+  MICROSOFT_CLIENT_SECRET: z.string().optional(),
 });
 
 /** Users' tokens go to these hosts. No setting and no request can name another. */

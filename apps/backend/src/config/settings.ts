@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { appLinkSettings } from './appLink.settings';
-import { billingSettings, requireWholeStores } from './billing.settings';
+import { billingSettings } from './billing.settings';
 import { mailboxSettings } from './mailbox.config';
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
@@ -39,6 +39,14 @@ const serverSettings = z.object({
     .default('http'),
 });
 
+/** A feature that is half set up stops the start, rather than quietly not working. */
+const ALL_OR_NONE = [
+  ['APP_STORE_ISSUER_ID', 'APP_STORE_KEY_ID', 'APP_STORE_PRIVATE_KEY'],
+  ['PLAY_CLIENT_EMAIL', 'PLAY_PRIVATE_KEY'],
+  ['GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET'],
+  ['MICROSOFT_CLIENT_ID', 'MICROSOFT_CLIENT_SECRET'],
+] as const;
+
 const settingsSchema = z
   .object({
     ...serverSettings.shape,
@@ -46,7 +54,15 @@ const settingsSchema = z
     ...mailboxSettings.shape,
     ...appLinkSettings.shape,
   })
-  .superRefine(requireWholeStores);
+  .superRefine((settings, context) => {
+    for (const names of ALL_OR_NONE) {
+      const missing = names.filter((name) => !settings[name]);
+      if (missing.length === names.length) continue;
+      for (const name of missing) {
+        context.addIssue({ code: 'custom', path: [name], message: 'is missing' });
+      }
+    }
+  });
 
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import express, { Router } from 'express';
 
@@ -6,6 +7,8 @@ const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 const cachePolicyOf = (file: string) =>
   HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+
+export const holdsWebApp = (root: string) => existsSync(path.join(root, 'index.html'));
 
 export const webRoutes = (root: string) =>
   Router()
