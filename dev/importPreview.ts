@@ -1,4 +1,11 @@
-import { FileRefusal, checkFile, openFile, planImport, readSource } from '@fourmost/core/import';
+import {
+  FileRefusal,
+  atOnce,
+  checkFile,
+  openFile,
+  planImport,
+  readSource,
+} from '@fourmost/core/import';
 import { createInstance } from 'i18next';
 import { readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
@@ -26,7 +33,7 @@ function preview() {
     : values['month-first']
       ? 'monthFirst'
       : undefined;
-  const reading = readSource(source, { now: Date.now(), dateOrder });
+  const reading = atOnce(readSource(source, { now: Date.now(), dateOrder }));
   if (reading.dateQuestion && !dateOrder) {
     const { row, text, dayFirst, monthFirst } = reading.dateQuestion;
     throw new Error(

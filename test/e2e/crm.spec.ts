@@ -88,7 +88,7 @@ test('the pickers find a contact and create a project', async ({ page, openApp }
   await button(page, 'Contact, None').click();
   await page.getByRole('searchbox').fill('hamalainen');
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText(['Mikko Hämäläinen']);
-  await page.getByRole('dialog').getByRole('radio').click();
+  await page.keyboard.press('Enter');
   await button(page, 'Project, None').click();
   await page.getByRole('searchbox').fill('Payments');
   await button(page, 'Create “Payments”').click();

@@ -8,6 +8,7 @@ test('offline, one search finds "Hämäläinen" in every kind of record', async 
   openApp,
 }) => {
   const trip = taskIn('DO_NOW', 'Book the trip');
+  const contact = creating('contact', randomUUID(), { name: 'Mikko Hämäläinen' });
   const note = creating('note', randomUUID(), {
     body: `# Minutes\n${'Talk. '.repeat(500)}**Hämäläinen** agreed.`,
   });
@@ -20,7 +21,13 @@ test('offline, one search finds "Hämäläinen" in every kind of record', async 
       taskIn('LATER', 'Call Hämäläinen'),
       taskIn('PLAN', 'Thank Hämäläinen', { status: 'DONE' }),
       creating('project', randomUUID(), { name: 'Villa Hämäläinen' }),
-      creating('contact', randomUUID(), { name: 'Mikko Hämäläinen' }),
+      contact,
+      creating('activity', randomUUID(), {
+        contactId: contact.id,
+        kind: 'CALL',
+        summary: 'Rang Hämäläinen',
+        occurredAt: new Date().toISOString(),
+      }),
       note,
       creating('note', randomUUID(), { body: 'Hämäläinen lost', conflictOf: note.id }),
       ...tasksIn('LATER', 9),
@@ -41,9 +48,10 @@ test('offline, one search finds "Hämäläinen" in every kind of record', async 
       /^Villa/,
       /Mikko/,
       /^Minutes….*Talk\. Hämäläinen agreed/,
+      /^Rang.*Mikko/,
       /^Thank.*Done/,
     ]);
-    await expect(page.getByTestId('match')).toHaveText(Array(7).fill(/^hämäläinen$/i));
+    await expect(page.getByTestId('match')).toHaveText(Array(8).fill(/^hämäläinen$/i));
     await query.fill('zebra');
     await expect(page.getByText('No matches')).toBeVisible();
   }

@@ -1,14 +1,11 @@
 import { MAX_EDITS_PER_REQUEST, type Save } from '@fourmost/core';
-import type { ImportPlan } from '@fourmost/core/import';
+import { breathe, type ImportPlan } from '@fourmost/core/import';
 import { redirectedToLater } from '@fourmost/core/tasks';
 import type { SyncEngine } from '@fourmost/sync';
 import { importAdvanced, importStarted, importUndone, type ImportRun } from './slices/importSlice';
 import type { AppDispatch, AppThunk } from './thunk';
 
 const SLICE = MAX_EDITS_PER_REQUEST / 2;
-
-/** Lets the screen draw, and sync send, between two slices. */
-const breathe = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Another device may have taken a place since the preview. */
 function saveOrWait(engine: SyncEngine, slice: Save) {

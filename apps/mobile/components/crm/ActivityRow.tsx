@@ -1,13 +1,21 @@
 import { fitTitle, type Activity } from '@fourmost/core';
+import { snippetOf, type Terms } from '@fourmost/core/search';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
+import { useRecord } from '../../hooks/useRecords';
 import { IconBadge } from '../common/IconBadge';
 import { dotted, RecordRow } from '../search/RecordRow';
 import { ACTIVITY_ICONS } from './activityIcons';
 
-/** `remark` follows the kind and the time. */
-export function ActivityRow({ activity, remark }: { activity: Activity; remark?: string | false }) {
+interface ActivityRowProps {
+  activity: Activity;
+  /** Follows the kind and the time. */
+  remark?: string | false;
+  terms?: Terms;
+}
+
+export function ActivityRow({ activity, remark, terms = [] }: ActivityRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
@@ -15,9 +23,16 @@ export function ActivityRow({ activity, remark }: { activity: Activity; remark?:
   return (
     <RecordRow
       leading={<IconBadge icon={ACTIVITY_ICONS[kind]} />}
-      title={fitTitle(summary).title}
+      title={snippetOf(summary, terms) ?? fitTitle(summary).title}
+      terms={terms}
       caption={dotted(t(`crm.kinds.${kind}`), dates.moment(occurredAt), remark)}
       onPress={() => navigation.navigate('Activity', { id })}
     />
   );
+}
+
+/** Away from its contact's timeline, an activity says whose it is. */
+export function ActivityWithContact(props: Omit<ActivityRowProps, 'remark'>) {
+  const contact = useRecord('contact', props.activity.contactId);
+  return <ActivityRow {...props} remark={contact?.name} />;
 }

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useRecords';
 import { RowCard } from '../common/Card';
 import { Section } from '../common/Section';
-import { ActivityRow } from './ActivityRow';
+import { ActivityWithContact } from './ActivityRow';
 
 /** The activity that a task follows up on. Draws nothing for any other task. */
 export function ActivitySource({ task }: { task: Pick<Task, 'sourceRef'> }) {
   const { t } = useTranslation();
   const activity = useRecord('activity', activityIdIn(task.sourceRef));
-  const contact = useRecord('contact', activity?.contactId);
   if (!activity) return null;
   return (
     <Section title={t('crm.followUp.source')}>
       <RowCard>
-        <ActivityRow activity={activity} remark={contact?.name} />
+        <ActivityWithContact activity={activity} />
       </RowCard>
     </Section>
   );

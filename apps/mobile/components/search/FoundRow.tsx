@@ -13,6 +13,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectOpenTasksIn } from '../../store/selectors/projects';
 import { IconBadge } from '../common/IconBadge';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
+import { ActivityWithContact } from '../crm/ActivityRow';
 import { ContactRow } from '../crm/ContactRow';
 import { NoteRow } from '../notes/NoteRow';
 import { dotted, RecordRow } from './RecordRow';
@@ -82,5 +83,6 @@ export function FoundRow({ record, terms }: { record: Found; terms: Terms }) {
   if ('quadrant' in record) return <FoundTaskRow task={record} terms={terms} />;
   if ('body' in record) return <NoteRow note={record} terms={terms} />;
   if ('company' in record) return <ContactRow contact={record} terms={terms} />;
+  if ('summary' in record) return <ActivityWithContact activity={record} terms={terms} />;
   return <FoundProjectRow project={record} terms={terms} />;
 }

@@ -16,9 +16,9 @@ import { selectProjects } from '../../store/selectors/projects';
 import { Button } from '../common/Button';
 import { OptionRow } from '../common/ListRow';
 import { LongList } from '../common/LongList';
+import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { QueryField } from './QueryField';
 
 interface RecordPickerProps {
   entity: 'project' | 'contact';
@@ -73,6 +73,11 @@ export default function RecordPicker({ entity, value, onPick, onClose }: RecordP
     onPick(id || null);
   }
 
+  function pickTheOnlyMatch() {
+    const [match, rival] = name ? choices : [];
+    if (match && !rival) pick(match.id);
+  }
+
   async function create() {
     const id = newId();
     if (await save({ intents: [creating(entity, id, { name })] })) pick(id);
@@ -81,7 +86,12 @@ export default function RecordPicker({ entity, value, onPick, onClose }: RecordP
   return (
     <Sheet title={t(`tasks.fields.${entity}`)} scrolls={false} onClose={onClose}>
       <View style={styles.head}>
-        <QueryField label={t(mayCreate ? 'search.orCreate' : 'search.title')} onQuery={setQuery} />
+        <SearchField
+          label={t(mayCreate ? 'search.orCreate' : 'search.title')}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={pickTheOnlyMatch}
+        />
         {mayCreate && isNewName && (
           <Button
             variant="outline"

@@ -1,5 +1,6 @@
-import type { Contact, Locale, Note, Project, Step, Task } from '@fourmost/core';
+import type { Activity, Contact, Locale, Note, Project, Step, Task } from '@fourmost/core';
 import {
+  matchActivities,
   matchContacts,
   matchNotes,
   matchProjects,
@@ -13,17 +14,17 @@ import { useLocale } from '../../hooks/useLanguage';
 import { useMatches } from '../../hooks/useMatches';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
-import { selectContacts } from '../../store/selectors/crm';
+import { selectActivities, selectContacts } from '../../store/selectors/crm';
 import { selectNotes, selectProjects } from '../../store/selectors/projects';
 import { selectOpenTasks, selectorOfAll } from '../../store/selectors/records';
 import { find, type Table } from '../../store/table';
 
 /** With the step that matched, if the task's own text did not. */
 export type FoundTask = Task & { step?: Step };
-export type Found = FoundTask | Project | Contact | Note;
+export type Found = FoundTask | Project | Contact | Note | Activity;
 
 export interface Finding {
-  kind: 'open' | 'projects' | 'contacts' | 'notes' | 'finished';
+  kind: 'open' | 'projects' | 'contacts' | 'notes' | 'activities' | 'finished';
   records: readonly Found[];
 }
 
@@ -65,6 +66,7 @@ export function useFindings(terms: Terms) {
   const projects = useFound(matchProjects, selectProjects, terms);
   const contacts = useFound(matchContacts, selectContacts, terms);
   const notes = useFound(matchNotes, selectNotes, terms);
+  const activities = useFound(matchActivities, selectActivities, terms);
 
   return useMemo(() => {
     if (terms.length === 0) return [];
@@ -73,8 +75,9 @@ export function useFindings(terms: Terms) {
       { kind: 'projects', records: projects },
       { kind: 'contacts', records: contacts },
       { kind: 'notes', records: notes },
+      { kind: 'activities', records: activities },
       { kind: 'finished', records: withStepOwners(finished, steps, table, false) },
     ];
     return findings.filter(({ records }) => records.length > 0);
-  }, [contacts, finished, notes, open, projects, steps, table, terms]);
+  }, [activities, contacts, finished, notes, open, projects, steps, table, terms]);
 }

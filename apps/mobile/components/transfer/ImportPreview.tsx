@@ -1,7 +1,6 @@
 import {
   namesRows,
   planImport,
-  readSource,
   type DateOrder,
   type ImportPlan,
   type Source,
@@ -23,9 +22,10 @@ import { ListRow } from '../common/ListRow';
 import { ColumnMapping } from './ColumnMapping';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { FormatBadge } from './FormatBadge';
-import { ImportFrame } from './ImportFrame';
+import { ImportFrame, ImportLoading } from './ImportFrame';
 import { PlanSummary } from './PlanSummary';
 import { SkippedList } from './SkippedList';
+import { useReading } from './useReading';
 
 interface ImportPreviewProps {
   source: Source;
@@ -38,10 +38,10 @@ export function ImportPreview({ source, onCorrect, onPick, onConfirm }: ImportPr
   const { t } = useTranslation();
   const { requirePro } = usePro();
   const account = useAppSelector(selectAccountData);
-  const [now] = useState(Date.now);
   const [dateOrder, setDateOrder] = useState<DateOrder>();
-  const reading = useMemo(() => readSource(source, { now, dateOrder }), [source, now, dateOrder]);
-  const plan = useMemo(() => planImport(reading, account), [reading, account]);
+  const { reading, isCurrent } = useReading(source, dateOrder);
+  const plan = useMemo(() => reading && planImport(reading, account), [reading, account]);
+  if (!reading || !plan) return <ImportLoading />;
 
   const addsAny = plan.intents.length > 0;
   const needsPro = plan.skipped.some(({ reason }) => reason === 'needsPro');
@@ -49,7 +49,7 @@ export function ImportPreview({ source, onCorrect, onPick, onConfirm }: ImportPr
   const needsAnswer = !!reading.dateQuestion && !dateOrder;
   const upgrade = () => requirePro('crm');
 
-  function mainAction() {
+  const mainAction = () => {
     if (addsAny || needsColumn || needsAnswer) {
       const label = t(
         source.format === 'backup' ? 'transfer.preview.restore' : 'transfer.preview.confirm',
@@ -59,10 +59,10 @@ export function ImportPreview({ source, onCorrect, onPick, onConfirm }: ImportPr
     return needsPro
       ? { label: t('transfer.preview.getPro'), onPress: upgrade }
       : { label: t('transfer.import.another'), onPress: onPick };
-  }
+  };
 
   return (
-    <ImportFrame footer={<Button {...mainAction()} />}>
+    <ImportFrame footer={<Button {...mainAction()} busy={!isCurrent} />}>
       <RowCard>
         <ListRow
           leading={<FormatBadge format={source.format} />}

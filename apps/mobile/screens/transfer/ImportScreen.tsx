@@ -1,8 +1,7 @@
 import type { ImportPlan, Source } from '@fourmost/core/import';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
-import { Skeleton } from '../../components/common/Skeleton';
-import { ImportFrame } from '../../components/transfer/ImportFrame';
+import { ImportLoading } from '../../components/transfer/ImportFrame';
 import { ImportPreview } from '../../components/transfer/ImportPreview';
 import { ImportProgress } from '../../components/transfer/ImportProgress';
 import { ImportRefused } from '../../components/transfer/ImportRefused';
@@ -72,12 +71,6 @@ export default function ImportScreen() {
       />
     );
   }
-  if (picked.stage === 'open' || picked.stage === 'reading') {
-    return (
-      <ImportFrame>
-        <Skeleton />
-      </ImportFrame>
-    );
-  }
+  if (picked.stage === 'open' || picked.stage === 'reading') return <ImportLoading />;
   return <ImportStart lastRun={run} onPick={pick} onUndo={askToUndo} />;
 }

@@ -7,7 +7,7 @@ import { selectOpenTasks, selectorOfAll, selectorOfChildren } from './records';
 
 export const selectContacts = selectorByName(selectorOfAll('contact'));
 
-const selectActivities = createSelector([selectorOfAll('activity')], (activities) =>
+export const selectActivities = createSelector([selectorOfAll('activity')], (activities) =>
   activities
     .slice()
     .sort(

@@ -4,6 +4,7 @@ export {
   SKIP_REASONS,
   type DateOrder,
   type DateQuestion,
+  type Reading,
   type Skip,
   type SkipReason,
 } from './reading';
@@ -13,3 +14,4 @@ export { filledColumns, laidOut } from './table/columns';
 export { guessRoles, namesRows, withRole, type Layout } from './table/layout';
 export type { Table } from './table/readTable';
 export { ROLES, SHEET_KINDS } from './table/roles';
+export { atOnce, breathe, inSlices } from './work';

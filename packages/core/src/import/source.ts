@@ -1,5 +1,5 @@
 import { BACKUP_FORMAT } from '../export/backup';
-import { readBackup } from './readers/backup';
+import { openBackup, readBackup, type Backup } from './readers/backup';
 import { readContactSheet } from './readers/contactSheet';
 import { readTaskSheet } from './readers/taskSheet';
 import { TICKTICK_COLUMNS, readTickTick } from './readers/ticktick';
@@ -10,10 +10,11 @@ import { FileRefusal, MAX_MEGABYTES, requireRowCount } from './refusal';
 import { headerKeys, laidOut } from './table/columns';
 import { guessLayout, type Layout } from './table/layout';
 import { readTable, type Table } from './table/readTable';
+import type { Work } from './work';
 
 /** A file whose format is known. */
 export type Source = { name: string } & (
-  | { format: 'backup'; reading: Reading }
+  | { format: 'backup'; backup: Backup }
   | { format: 'vcard'; cards: string[] }
   | { format: 'todoist' | 'ticktick'; table: Table }
   | { format: 'sheet'; table: Table; layout: Layout; isSure: boolean }
@@ -48,7 +49,7 @@ export function openFile(name: string, bytes: Uint8Array): Source {
   const text = textOf(bytes);
   const isJson = /^\s*(\{\s*["}]|\[\s*[[{"\]])/.test(text);
   if (isJson && text.includes(`"${BACKUP_FORMAT}"`))
-    return { name, format: 'backup', reading: readBackup(text) };
+    return { name, format: 'backup', backup: openBackup(text) };
   requireWithin(MAX_MEGABYTES, bytes.length);
   if (isJson || /^\s*(<[!?a-z]|BEGIN:VCALENDAR)/i.test(text)) throw new FileRefusal('unrelated');
   // UTF-16 without a byte-order mark passes for UTF-8 in which every other character is NUL.
@@ -78,10 +79,10 @@ export function openFile(name: string, bytes: Uint8Array): Source {
   return { name, format: 'sheet', table, ...guess };
 }
 
-export function readSource(source: Source, options: ReadOptions): Reading {
+export function readSource(source: Source, options: ReadOptions): Work<Reading> {
   switch (source.format) {
     case 'backup':
-      return source.reading;
+      return readBackup(source.backup);
     case 'vcard':
       return readVCards(source.cards, options);
     case 'todoist':

@@ -44,7 +44,7 @@ test('what one key leaves out, taking the key back finds again', () => {
 
 test('a phone number is found with or without its spaces', () => {
   const find = matchContacts([{ name: 'Aino', phone: '+358 40 123 4567' } as any]);
-  for (const query of ['123 4567', '401234567', '+358401234567']) {
+  for (const query of ['123 4567', '401234567', '+358401234567', '040 123']) {
     expect(find(termsOf(query))).toHaveLength(1);
   }
 });

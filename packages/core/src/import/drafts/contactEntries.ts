@@ -3,6 +3,7 @@ import { creating } from '../../edits/intents';
 import { NAME_MAX, TITLE_MAX, email as emailField } from '../../schemas/fields';
 import { likeness } from '../plan/likeness';
 import type { Entry, Reading, Skip } from '../reading';
+import type { Work } from '../work';
 import { shortened } from './shortened';
 
 const SUMMARY_MAX = 10_000;
@@ -26,16 +27,17 @@ const addressIn = (text: string) =>
   emailField.safeParse(/<([^<>]+)>/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '')).data;
 
 /** A contact has one address and one number. Any others go on its timeline, with its notes. */
-export function contactEntries(
+export function* contactEntries(
   drafts: readonly ContactDraft[],
   leftOut: readonly Skip[],
   now: number,
-): Reading {
+): Work<Reading> {
   const occurredAt = new Date(now).toISOString();
   const entries = new Map<string, Entry>();
   const skipped = [...leftOut];
 
   for (const { row, ...draft } of drafts) {
+    yield;
     const fit = (text: string, max: number) =>
       shortened(text.replace(/\s+/g, ' '), max, row, skipped);
     const addresses = draft.emails.map(addressIn);

@@ -5,6 +5,7 @@ import { fitTitle } from '../../schemas/fitTitle';
 import { addDays, dayOf } from '../../time/days';
 import { likeness } from '../plan/likeness';
 import type { Entry, Reading, Skip } from '../reading';
+import type { Work } from '../work';
 import { shortened } from './shortened';
 import type { TaskDraft } from './taskDraft';
 
@@ -22,11 +23,11 @@ function idMaker() {
 }
 
 /** Tasks with their projects and steps, as edits that the shared rules accept. */
-export function taskEntries(
+export function* taskEntries(
   drafts: readonly TaskDraft[],
   leftOut: readonly Skip[],
   now: number,
-): Reading {
+): Work<Reading> {
   const urgentUntil = addDays(dayOf(now), URGENT_WITHIN_DAYS);
   const entries: Entry[] = [];
   const skipped = [...leftOut];
@@ -45,7 +46,8 @@ export function taskEntries(
     return projectIds.get(key) ?? null;
   }
 
-  drafts.forEach((draft, index) => {
+  for (const [index, draft] of drafts.entries()) {
+    yield;
     const { row, fields, unread } = draft;
     const { status = 'OPEN', dueDate = null, delegateTo } = fields;
     const { title, overflow } = fitTitle(draft.title);
@@ -79,6 +81,6 @@ export function taskEntries(
         intent: creating('step', id, { taskId: intent.id, title, done, position }),
       });
     });
-  });
+  }
   return { entries, skipped };
 }

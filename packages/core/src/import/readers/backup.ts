@@ -7,6 +7,7 @@ import { userFields } from '../../schemas/user';
 import { nameOf } from '../plan/likeness';
 import type { Entry, Reading, Skip } from '../reading';
 import { FileRefusal } from '../refusal';
+import type { Work } from '../work';
 
 const envelope = z.looseObject({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 const records = z
@@ -16,7 +17,7 @@ const records = z
 /** A note's other version can only be made once the note is there. */
 const copiesLast = (a: Values, b: Values) => Number(!!a.conflictOf) - Number(!!b.conflictOf);
 
-function contentsOf(text: string) {
+export function openBackup(text: string) {
   try {
     const backup = envelope.parse(JSON.parse(text));
     if (backup.version > BACKUP_VERSION) throw new FileRefusal('newerBackup');
@@ -24,7 +25,7 @@ function contentsOf(text: string) {
       settings: userFields.parse(backup.settings),
       lists: ITEM_ENTITIES.map((entity) => ({
         entity,
-        list: records.parse(backup[ENTITIES[entity].plural]),
+        list: records.parse(backup[ENTITIES[entity].plural]).sort(copiesLast),
       })),
     };
   } catch (thrown) {
@@ -32,13 +33,15 @@ function contentsOf(text: string) {
   }
 }
 
+export type Backup = ReturnType<typeof openBackup>;
+
 /** Records keep their ids. One that is damaged does not cost the rest. */
-export function readBackup(text: string): Reading {
-  const { settings, lists } = contentsOf(text);
+export function* readBackup({ settings, lists }: Backup): Work<Reading> {
   const entries: Entry[] = [];
   const skipped: Skip[] = [];
   for (const { entity, list } of lists) {
-    for (const record of list.sort(copiesLast)) {
+    for (const record of list) {
+      yield;
       try {
         const fields = parseCreate(entity, record);
         entries.push({

@@ -14,6 +14,7 @@ import { columnsBy, filledColumns, leftOver, rowText, type Cell } from '../table
 import type { Layout } from '../table/layout';
 import type { Table } from '../table/readTable';
 import { hintOf, type TaskRole } from '../table/roles';
+import type { Work } from '../work';
 import { fieldsOf } from './taskCells';
 
 const TOTAL = /^((grand )?total|yhteensä|summa|totalt|summe|gesamt):?$/i;
@@ -37,11 +38,11 @@ function setProject(task: TaskDraft, cell: Cell) {
   if (isSeveral) task.notes.push(labelled(cell));
 }
 
-export function readTaskSheet(
+export function* readTaskSheet(
   table: Table,
   { roles }: Layout,
   { now, dateOrder }: ReadOptions,
-): Reading {
+): Work<Reading> {
   const { cell, cells, placesOf } = columnsBy<TaskRole>(table, roles);
   const dates = dateReader(
     table.rows,
@@ -56,6 +57,7 @@ export function readTaskSheet(
   const byTitle = new Map<string, TaskDraft>();
 
   for (const row of table.rows) {
+    yield;
     const cellOf = (role: TaskRole) => cell(row, role);
     const title = cellOf('title').text;
     if (!title || (row === table.rows.at(-1) && TOTAL.test(title))) {
@@ -80,5 +82,5 @@ export function readTaskSheet(
   }
 
   const tasks = withSubtasksAsSteps([...parents.keys()], parents);
-  return { ...taskEntries(tasks, skipped, now), dateQuestion: dates.question };
+  return { ...(yield* taskEntries(tasks, skipped, now)), dateQuestion: dates.question };
 }

@@ -8,6 +8,7 @@ import { taskEntries } from '../drafts/taskEntries';
 import type { Reading, ReadOptions } from '../reading';
 import { columnsBy, headerKeys, leftOver, rowText } from '../table/columns';
 import type { Table } from '../table/readTable';
+import type { Work } from '../work';
 
 export const TICKTICK_COLUMNS = ['listname', 'title', 'content', 'ischecklist'];
 
@@ -37,7 +38,7 @@ function localDue(text: string, timeZone: string, isAllDay: boolean) {
   return (local ?? new Date(Date.parse(instant) + DAY_MS / 2).toISOString()).slice(0, 10);
 }
 
-export function readTickTick(table: Table, { now, dateOrder }: ReadOptions): Reading {
+export function* readTickTick(table: Table, { now, dateOrder }: ReadOptions): Work<Reading> {
   const keys = headerKeys(table);
   const { cell, placesOf } = columnsBy(table, keys);
   const dates = dateReader(table.rows, placesOf('duedate'), dateOrder);
@@ -47,6 +48,7 @@ export function readTickTick(table: Table, { now, dateOrder }: ReadOptions): Rea
   const found: { task: TaskDraft; id: string; parentId: string; order: number }[] = [];
 
   for (const row of table.rows) {
+    yield;
     const text = (name: string) => cell(row, name).text;
     const number = (name: string) => parseInt(text(name).replace('−', '-'), 10) || 0;
     if (!text('title')) {
@@ -82,5 +84,5 @@ export function readTickTick(table: Table, { now, dateOrder }: ReadOptions): Rea
     [...tops, ...children].map(({ task }) => task),
     new Map(children.map(({ task, parentId }) => [task, byId.get(parentId)])),
   );
-  return { ...taskEntries(tasks, skipped, now), dateQuestion: dates.question };
+  return { ...(yield* taskEntries(tasks, skipped, now)), dateQuestion: dates.question };
 }

@@ -8,6 +8,7 @@ import { taskEntries } from '../drafts/taskEntries';
 import type { Reading, ReadOptions } from '../reading';
 import { columnsBy, headerKeys, leftOver, rowText } from '../table/columns';
 import type { Table } from '../table/readTable';
+import type { Work } from '../work';
 
 export const TODOIST_COLUMNS = ['type', 'content', 'priority', 'indent'];
 
@@ -26,11 +27,11 @@ const commentText = (content: string) =>
       .join(' '),
   );
 
-export function readTodoist(
+export function* readTodoist(
   table: Table,
   fileName: string,
   { now, dateOrder }: ReadOptions,
-): Reading {
+): Work<Reading> {
   const keys = headerKeys(table);
   const { cell, placesOf } = columnsBy(table, keys);
   const dates = dateReader(table.rows, placesOf('date', 'deadline'), dateOrder);
@@ -41,6 +42,7 @@ export function readTodoist(
   let [top, last]: (TaskDraft | undefined)[] = [];
 
   for (const row of table.rows) {
+    yield;
     const text = (name: string) => cell(row, name).text;
     const [type, content] = [keyOf(text('type')), text('content')];
     if (type === 'section') {
@@ -84,5 +86,5 @@ export function readTodoist(
   }
 
   const tasks = withSubtasksAsSteps([...parents.keys()], parents);
-  return { ...taskEntries(tasks, skipped, now), dateQuestion: dates.question };
+  return { ...(yield* taskEntries(tasks, skipped, now)), dateQuestion: dates.question };
 }

@@ -2,6 +2,7 @@ import { decode } from 'quoted-printable';
 import VCard from 'vcf';
 import { contactEntries, type ContactDraft } from '../drafts/contactEntries';
 import type { Reading, ReadOptions, Skip } from '../reading';
+import type { Work } from '../work';
 
 /** What a user would miss. The rest of a card is bookkeeping. */
 const LEFT_OUT = ['adr', 'bday', 'anniversary', 'nickname', 'photo', 'title', 'role', 'url'];
@@ -71,23 +72,24 @@ function draftOf(card: VCard, row: number, skipped: Skip[]): ContactDraft {
   };
 }
 
-export function readVCards(cards: readonly string[], { now }: ReadOptions): Reading {
+export function* readVCards(cards: readonly string[], { now }: ReadOptions): Work<Reading> {
   const skipped: Skip[] = [];
   const leftOut = new Set<string>();
-  const drafts = cards.flatMap((text, index) => {
+  const drafts: ContactDraft[] = [];
+  for (const [index, text] of cards.entries()) {
+    yield;
     try {
       const card = parseCard(text);
       for (const name of LEFT_OUT) if (card.data[name]) leftOut.add(name.toUpperCase());
-      return draftOf(card, index + 1, skipped);
+      drafts.push(draftOf(card, index + 1, skipped));
     } catch {
       skipped.push({
         row: index + 1,
         reason: 'unreadable',
         text: /^FN:(.*)/im.exec(text)?.[1] ?? 'VCARD',
       });
-      return [];
     }
-  });
+  }
   for (const text of leftOut) skipped.push({ row: null, reason: 'field', text });
-  return contactEntries(drafts, skipped, now);
+  return yield* contactEntries(drafts, skipped, now);
 }

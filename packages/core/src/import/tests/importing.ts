@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { checkFile, openFile, planImport, readSource } from '..';
+import { atOnce, checkFile, openFile, planImport, readSource } from '..';
 import { ITEM_ENTITIES } from '../..';
 import { Account, NOON } from '../../edits/tests/account';
 
@@ -30,9 +30,8 @@ export function importing(
   { name, account = newAccount(), layout, ...options }: any = {},
 ) {
   const source = open(content, name);
-  const reading = readSource(
-    { ...source, layout: layout ?? source.layout },
-    { now: NOON, ...options },
+  const reading = atOnce(
+    readSource({ ...source, layout: layout ?? source.layout }, { now: NOON, ...options }),
   );
   const plan = planImport(reading, dataOf(account));
   expect(account.apply(plan.intents).filter((code) => code !== 'ok')).toEqual([]);
