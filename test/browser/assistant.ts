@@ -62,7 +62,8 @@ export const composer = (page: Page) => field(page, 'Ask about your tasks');
 
 export async function ask(page: Page, question: string) {
   await composer(page).fill(question);
-  await button(page, 'Send').click();
+  // Cancel takes Send's place, and must not take the second click.
+  await button(page, 'Send').dblclick();
 }
 
 /** By its action and title: "Move: Call supplier". */

@@ -33,8 +33,8 @@ test('acceptance check 5: Stop keeps the completed task and leaves the rest', as
   const account = await openApp({ intents: tasksIn('DO_NOW', 4, daysOld(10)), path: '/review' });
   const before = await stored(server, account, '/tasks');
   const title = await titles(page).first().innerText();
-  await button(page, `Complete, ${title}`).click();
-  await button(page, 'Stop').click();
+  await button(page, `Complete, ${title}`).dblclick();
+  await button(page, 'Stop').dblclick();
 
   await expect(page.getByRole('heading', { name: '1 task handled' })).toBeVisible();
   const done = expect.objectContaining({ status: 'DONE', lastReviewedAt: expect.any(String) });
@@ -54,7 +54,7 @@ test('offline, every action marks its task as reviewed, and Undo takes that back
   await setOffline(page, true);
   await button(page, 'Review 3 older tasks').click();
 
-  await button(page, 'Archive, Offer').click();
+  await button(page, 'Archive, Offer').dblclick();
   await button(page, 'Undo, Offer').click();
   await button(page, 'Keep, Offer').click();
   await button(page, 'Reschedule, VAT').click();

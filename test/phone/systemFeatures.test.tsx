@@ -135,11 +135,14 @@ const SYSTEM = Platform.select({
 function answerCalendarPrompts(...answers: boolean[]) {
   let granted = false;
   const ask = () => (granted = answers.shift()!);
-  const iosAnswer = async (isGranted: boolean) => ({ granted: isGranted, canAskAgain: true }) as any;
+  const iosAnswer = async (isGranted: boolean) =>
+    ({ granted: isGranted, canAskAgain: true }) as any;
   jest.mocked(Calendar.getCalendarPermissions).mockImplementation(() => iosAnswer(granted));
   jest.mocked(Calendar.requestCalendarPermissions).mockImplementation(() => iosAnswer(ask()));
   jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async () => granted);
-  jest.spyOn(PermissionsAndroid, 'request').mockImplementation(async () => (ask() ? 'granted' : 'denied'));
+  jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockImplementation(async () => (ask() ? 'granted' : 'denied'));
 }
 
 test('connects through the sign-in sheet, and reads the account’s events from the phone once allowed', async () => {
@@ -154,10 +157,17 @@ test('connects through the sign-in sheet, and reads the account’s events from 
     .mocked(openAuthSessionAsync)
     .mockResolvedValueOnce({ type: 'cancel' } as any)
     .mockResolvedValueOnce({ type: 'success', url: 'fourmost://mailbox/return#state=app.2&code=c' })
-    .mockResolvedValueOnce({ type: 'success', url: 'fourmost://mailbox/return#state=app.1&code=c' });
+    .mockResolvedValueOnce({
+      type: 'success',
+      url: 'fourmost://mailbox/return#state=app.1&code=c',
+    });
   const sent: Record<string, any> = {};
   const api = { request: async ({ url, data }: any) => ((sent[url] = data), REPLIES[url]) };
-  await renderApp({ pro: true, link: 'fourmost://inbox', services: { inbox: createInbox(api as any) } });
+  await renderApp({
+    pro: true,
+    link: 'fourmost://inbox',
+    services: { inbox: createInbox(api as any) },
+  });
   const connect = () => tap('Connect account').then(() => tap(/^Google, /));
 
   await connect();

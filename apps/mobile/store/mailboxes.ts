@@ -20,5 +20,6 @@ export const openMailboxes =
         }),
       );
     opened.set(account, opening);
+    opening.catch(() => opened.delete(account));
     return opening;
   };

@@ -50,7 +50,7 @@ export function AiFailure({ failure, onRetry }: { failure: unknown; onRetry?(): 
         {kind === 'keyRejected' && (
           <Button variant="outline" label={t('assistant.openSettings')} onPress={openSettings} />
         )}
-        {kind === 'modelGone' && (
+        {(kind === 'modelGone' || kind === 'badRequest') && (
           <Button variant="outline" label={t('assistant.chooseModel')} onPress={pickModel} />
         )}
         {onRetry && <Button variant="outline" label={t('common.retry')} onPress={onRetry} />}

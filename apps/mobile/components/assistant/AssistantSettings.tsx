@@ -16,7 +16,9 @@ export function AssistantSettings() {
       <ListRow
         icon={KeyRound}
         title={t('assistant.settings.title')}
-        value={setup && (setup.provider ? PROVIDERS[setup.provider].name : t('common.none'))}
+        value={
+          setup && (setup.provider ? PROVIDERS[setup.provider].name : t('assistant.settings.noKey'))
+        }
         onPress={() => navigation.navigate('AiSettings')}
       />
     </SettingsCard>

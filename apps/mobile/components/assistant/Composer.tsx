@@ -13,6 +13,7 @@ import { Icon } from '../common/Icon';
 import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
 import { messageInputProps } from './messageInputProps';
+import { useIsSettled } from './useIsSettled';
 
 interface ComposerProps {
   isBusy: boolean;
@@ -30,6 +31,7 @@ export function Composer({ isBusy, disabled, onSend, onCancel }: ComposerProps) 
   const question = draft.trim();
   const isTooLong = question.length > MESSAGE_MAX;
   const canSend = !disabled && !isBusy && !isTooLong && question !== '';
+  const canCancel = useIsSettled(isBusy);
   const send = () => canSend && onSend(question);
   const input = messageInputProps(send);
 
@@ -53,7 +55,7 @@ export function Composer({ isBusy, disabled, onSend, onCancel }: ComposerProps) 
       </View>
       <Touchable
         label={t(isBusy ? 'common.cancel' : 'assistant.chat.send')}
-        disabled={!canSend && !isBusy}
+        disabled={!canSend && !canCancel}
         onPress={isBusy ? onCancel : send}
         style={[styles.button, !canSend && !isBusy && styles.idle]}
       >

@@ -9,6 +9,7 @@ import { Button } from '../common/Button';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { AssistantSays } from './AssistantSays';
+import { ReportAnswer } from './ReportAnswer';
 import { SuggestionList } from './SuggestionList';
 import { useSuggestions } from './useSuggestions';
 
@@ -26,11 +27,13 @@ function Question({ text }: { text: string }) {
 }
 
 function Exchange({ entry: { question, reply, suggestionIds } }: { entry: ChatEntry }) {
+  const suggestions = useSuggestions(suggestionIds);
   return (
     <>
       <Question text={question} />
       {!!reply && <AssistantSays text={reply} />}
-      <SuggestionList suggestions={useSuggestions(suggestionIds)} />
+      <SuggestionList suggestions={suggestions} />
+      <ReportAnswer reply={reply} suggestions={suggestions} />
     </>
   );
 }

@@ -40,7 +40,7 @@ export function SuggestedTaskSheet({ payload, onSave, onClose }: SuggestedTaskSh
 
   // Closing keeps what was typed too: it is still only a proposal.
   return (
-    <Sheet title={t('tasks.edit')} onClose={form.submit}>
+    <Sheet title={t('tasks.edit')} onClose={form.values.title?.trim() ? form.submit : onClose}>
       <TextField {...form.text('title')} label={t('tasks.fields.title')} />
       <PriorityFields flags={form.values} onChange={form.set} />
       <RowCard>

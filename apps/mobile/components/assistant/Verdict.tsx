@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { useIsSettled } from './useIsSettled';
 
 interface VerdictProps {
   icon: LucideIcon;
@@ -17,13 +18,16 @@ interface VerdictProps {
 /** What was decided, where a card's buttons were. It is as high as they, so that no card jumps. */
 export function Verdict({ icon, color, text, about, onUndo }: VerdictProps) {
   const { t } = useTranslation();
+  const isSettled = useIsSettled();
   return (
     <View role="status" style={styles.verdict}>
       <Icon icon={icon} color={color} />
       <Text variant="bodyStrong" color={color} style={styles.text}>
         {text}
       </Text>
-      {onUndo && <Button variant="text" label={t('common.undo')} about={about} onPress={onUndo} />}
+      {isSettled && onUndo && (
+        <Button variant="text" label={t('common.undo')} about={about} onPress={onUndo} />
+      )}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLayout } from '../../hooks/useLayout';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { Connection } from '../../services/inbox/connection';
 import { openMailboxes } from '../../store/mailboxes';
@@ -15,6 +15,7 @@ import { permissionsPageOf, PROVIDER_NAMES } from './providers';
 
 export function AccountRow({ connection }: { connection: Connection }) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const dispatch = useAppDispatch();
   const { confirm, notify } = useFeedback();
   const { isCramped } = useLayout();
@@ -35,7 +36,7 @@ export function AccountRow({ connection }: { connection: Connection }) {
       message: t('inbox.disconnect.stillListed', { provider: PROVIDER_NAMES[provider] }),
       action: {
         label: t('inbox.disconnect.manage'),
-        onPress: () => Linking.openURL(permissionsPageOf(connection)),
+        onPress: () => openLink(permissionsPageOf(connection)),
       },
     });
   }

@@ -39,7 +39,6 @@ export function EventRow({ event, day }: { event: EventItem; day: Day }) {
   return (
     <ItemRow
       item={event}
-      name={event.title || t('inbox.noTitle')}
       facts={[isCramped ? lead : '', ...facts].filter(Boolean)}
       leadingLabel={isCramped ? undefined : lead}
       leading={

@@ -11,7 +11,7 @@ export function InboxSettings() {
   const navigation = useNavigation();
   const connections = useConnections();
   const hasExpired = connections?.some(({ state }) => state === 'EXPIRED');
-  const count = connections && String(connections.length || t('common.none'));
+  const count = connections && String(connections.length || t('inbox.noAccounts'));
   return (
     <SettingsCard icon={Inbox} color="info" title={t('inbox.title')}>
       <ListRow

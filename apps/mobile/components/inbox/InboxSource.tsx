@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { RowCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconBadge } from '../common/IconBadge';
@@ -13,6 +13,7 @@ import { ListRow } from '../common/ListRow';
 /** The way back to the mail or event that a task was made from. */
 export function InboxSource({ task }: { task: Pick<Task, 'sourceRef'> }) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const source = parseSource(task.sourceRef);
   if (!source) return null;
   return (
@@ -22,7 +23,7 @@ export function InboxSource({ task }: { task: Pick<Task, 'sourceRef'> }) {
         title={t(`inbox.madeFrom.${source.kind}`)}
         subtitle={t(`inbox.open.${source.provider}.${source.kind}`)}
         trailing={<Icon icon={ExternalLink} size={18} />}
-        onPress={() => Linking.openURL(source.url)}
+        onPress={() => openLink(source.url)}
       />
     </RowCard>
   );

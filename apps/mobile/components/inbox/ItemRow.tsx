@@ -3,9 +3,11 @@ import { pageOf } from '@fourmost/core/source';
 import { space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { nameOf } from './itemNames';
 import { ItemTask } from './ItemTask';
 
 /** Under this width, in normal-sized text, a subject has no room beside its button. */
@@ -13,7 +15,6 @@ const STACKED_BELOW = 360;
 
 interface ItemRowProps {
   item: InboxItem;
-  name: string;
   facts: string[];
   leading: ReactNode;
   /** What `leading` shows, in words. */
@@ -22,10 +23,12 @@ interface ItemRowProps {
 }
 
 /** A mail or an event. The row opens it at its provider. */
-export function ItemRow({ item, name, facts, leading, leadingLabel, isStrong }: ItemRowProps) {
+export function ItemRow({ item, facts, leading, leadingLabel, isStrong }: ItemRowProps) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < STACKED_BELOW;
+  const name = nameOf(t, item);
   const opens = t(`inbox.open.${item.provider}.${item.kind}`);
 
   return (
@@ -33,7 +36,7 @@ export function ItemRow({ item, name, facts, leading, leadingLabel, isStrong }: 
       <Touchable
         role="link"
         label={[name, leadingLabel, ...facts, opens].filter(Boolean).join(', ')}
-        onPress={() => Linking.openURL(pageOf(item))}
+        onPress={() => openLink(pageOf(item))}
         style={[styles.row, styles.item, !isStacked && styles.fills]}
       >
         {leading}

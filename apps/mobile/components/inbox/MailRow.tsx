@@ -7,6 +7,7 @@ import { useDates } from '../../hooks/useDates';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import { Avatar } from '../common/Avatar';
+import { senderOf } from './itemNames';
 import { ItemRow } from './ItemRow';
 
 export function MailRow({ mail }: { mail: MailItem }) {
@@ -14,7 +15,7 @@ export function MailRow({ mail }: { mail: MailItem }) {
   const styles = useStyles();
   const dates = useDates();
   const { isCramped } = useLayout();
-  const sender = mail.senderName || mail.senderAddress || t('inbox.noSender');
+  const sender = senderOf(t, mail);
 
   function arrival() {
     const day = dayOf(mail.receivedAt);
@@ -26,7 +27,6 @@ export function MailRow({ mail }: { mail: MailItem }) {
   return (
     <ItemRow
       item={mail}
-      name={mail.subject || t('inbox.noSubject', { sender })}
       facts={[sender, arrival()]}
       isStrong={mail.isUnread}
       leadingLabel={mail.isUnread ? t('inbox.unread') : undefined}

@@ -61,6 +61,8 @@ export function ReviewNote({ note, isHandled, onDone }: ReviewNoteProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const suggestion = useRecord('suggestion', note.suggestionId);
+  // Above "Kept", a suggestion to archive would read as if it had been carried out.
+  const isPassedOver = isHandled && suggestion?.state !== 'APPROVED';
   return (
     <View style={styles.reserved}>
       <View style={styles.note}>
@@ -69,7 +71,7 @@ export function ReviewNote({ note, isHandled, onDone }: ReviewNoteProps) {
           {note.text ?? t('assistant.thinking')}
         </Text>
       </View>
-      {suggestion && suggestion.state !== 'REJECTED' && (
+      {suggestion && suggestion.state !== 'REJECTED' && !isPassedOver && (
         <>
           <View style={[styles.suggestion, suggestion.state !== 'FAILED' && styles.last]}>
             <View style={styles.change}>

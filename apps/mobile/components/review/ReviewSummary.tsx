@@ -2,7 +2,7 @@ import { REVIEW_ACTIONS, taskCountOf, type ReviewSession } from '@fourmost/core/
 import { useNavigation } from '@react-navigation/native';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../common/Button';
+import { FollowUpButton } from '../assistant/FollowUpButton';
 import { RowCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
@@ -24,7 +24,7 @@ export function ReviewSummary({ session }: { session: ReviewSession }) {
       title={t('review.title')}
       exit="none"
       width="form"
-      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      footer={<FollowUpButton label={t('common.done')} onPress={navigation.goBack} />}
     >
       <EmptyState
         icon={CircleCheckBig}

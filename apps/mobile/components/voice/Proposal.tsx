@@ -11,6 +11,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { AiFailure } from '../assistant/AiFailure';
 import { AssistantSays } from '../assistant/AssistantSays';
+import { FollowUpButton } from '../assistant/FollowUpButton';
 import { OutOfReach } from '../assistant/OutOfReach';
 import { SuggestionList } from '../assistant/SuggestionList';
 import { WhatWasSent } from '../assistant/WhatWasSent';
@@ -39,7 +40,7 @@ export function Proposal({ capture, canRecord }: { capture: VoiceCapture; canRec
   useDraftGuard(typed !== '' && !isAnswered);
 
   const buttons = isBusy ? (
-    <Button variant="outline" label={t('common.cancel')} onPress={capture.cancel} />
+    <FollowUpButton variant="outline" label={t('common.cancel')} onPress={capture.cancel} />
   ) : (
     <ButtonRow>
       {canReach && canRecord && (

@@ -4,9 +4,11 @@ import type { Routes, Tab } from '../route';
 
 export interface InboxParams {
   ConnectedAccounts: undefined;
+  /** By the id of a mail or an event. */
+  MakeTask: { id: string };
 }
 
-const screen = (name: 'InboxScreen' | 'ConnectedAccountsScreen') =>
+const screen = (name: 'InboxScreen' | 'ConnectedAccountsScreen' | 'MakeTaskScreen') =>
   onDemand(async () => ({ default: (await import('../../screens/inbox'))[name] }));
 
 export const inboxTab: Tab = {
@@ -22,4 +24,5 @@ export const inboxRoutes: Routes<InboxParams> = {
     screen: screen('ConnectedAccountsScreen'),
     isPanel: true,
   },
+  MakeTask: { path: 'inbox/:id/task', screen: screen('MakeTaskScreen'), isPanel: true },
 };
