@@ -40,6 +40,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
+  const { isCramped } = useLayout();
   const ink = INKS[variant];
   return (
     <Touchable
@@ -47,15 +48,21 @@ export function Button({
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      style={[styles.button, styles[variant], disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCramped && styles.tight,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size={18} color={colors[ink]} />
       ) : (
-        icon && <Icon icon={icon} size={18} color={ink} />
+        icon && !isCramped && <Icon icon={icon} size={18} color={ink} />
       )}
       <Text
-        variant={variant === 'text' ? 'bodyStrong' : 'cardTitle'}
+        variant={variant === 'text' || isCramped ? 'bodyStrong' : 'cardTitle'}
         color={ink}
         centered
         style={styles.label}
@@ -93,7 +100,8 @@ const useStyles = themedStyles((colors) => ({
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   text: { minHeight: size.touch },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
+  tight: { paddingHorizontal: space.sm },
+  label: { flexShrink: 1, minWidth: 0 },
   group: { gap: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },

@@ -19,24 +19,26 @@ export function ConfirmDialog({
   ...head
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const answers = (
+    <ButtonRow>
+      {cancelLabel !== null && (
+        <Button
+          variant="outline"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={() => onAnswer(false)}
+        />
+      )}
+      <Button
+        variant={head.color === 'danger' ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={() => onAnswer(true)}
+      />
+    </ButtonRow>
+  );
   return (
-    <Dialog {...head} onClose={() => onAnswer(false)}>
+    <Dialog {...head} foot={answers} onClose={() => onAnswer(false)}>
       {children}
       <Text color="muted">{message}</Text>
-      <ButtonRow>
-        {cancelLabel !== null && (
-          <Button
-            variant="outline"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={() => onAnswer(false)}
-          />
-        )}
-        <Button
-          variant={head.color === 'danger' ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={() => onAnswer(true)}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }

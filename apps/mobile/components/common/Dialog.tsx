@@ -16,10 +16,12 @@ interface DialogProps {
   title: string;
   onClose(): void;
   children: ReactNode;
+  /** The answers. They stay in sight while a long text scrolls. */
+  foot?: ReactNode;
 }
 
 /** Open for as long as it is mounted. For a plain question, use `useFeedback().confirm`. */
-export function Dialog({ icon, color, title, onClose, children }: DialogProps) {
+export function Dialog({ icon, color, title, onClose, children, foot }: DialogProps) {
   const fieldInSight = useFieldInSight();
   const styles = useStyles();
   const { isCramped } = useLayout();
@@ -28,24 +30,27 @@ export function Dialog({ icon, color, title, onClose, children }: DialogProps) {
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
       <View style={[styles.centre, gutters]}>
-        <ScrollView
-          {...fieldInSight}
-          keyboardShouldPersistTaps="handled"
-          style={styles.dialog}
-          contentContainerStyle={[styles.content, gutters]}
-        >
-          <View style={styles.head}>
-            <IconBadge icon={icon} color={color} size={44} />
-            <Text
-              heading={2}
-              variant={isCramped ? 'cardTitle' : 'dialogTitle'}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          </View>
-          {children}
-        </ScrollView>
+        <View style={styles.dialog}>
+          <ScrollView
+            {...fieldInSight}
+            keyboardShouldPersistTaps="handled"
+            style={styles.text}
+            contentContainerStyle={[styles.content, gutters, !!foot && styles.aboveFoot]}
+          >
+            <View style={styles.head}>
+              {!isCramped && <IconBadge icon={icon} color={color} size={44} />}
+              <Text
+                heading={2}
+                variant={isCramped ? 'cardTitle' : 'dialogTitle'}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+            </View>
+            {children}
+          </ScrollView>
+          {!!foot && <View style={[styles.foot, gutters]}>{foot}</View>}
+        </View>
       </View>
     </Overlay>
   );
@@ -60,15 +65,18 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 420,
-    maxHeight: '88%',
+    maxHeight: '92%',
+    overflow: 'hidden',
     backgroundColor: colors.card,
     borderRadius: radius.dialog,
   },
+  text: { flexGrow: 0 },
+  foot: { padding: space.xl, paddingTop: space.sm },
+  aboveFoot: { paddingBottom: space.sm },
   content: { gap: space.lg, padding: space.xl },
   narrowGutters: { paddingHorizontal: space.sm + 2 },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 }));

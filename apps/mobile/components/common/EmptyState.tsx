@@ -2,6 +2,7 @@ import { space, type ColorName } from '@fourmost/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
@@ -16,13 +17,14 @@ interface EmptyStateProps {
 
 /** For an empty, failed or offline screen: why, and what to do next. */
 export function EmptyState({ icon, color, title, message, action }: EmptyStateProps) {
+  const { isCramped } = useLayout();
   return (
-    <View style={styles.state}>
-      <IconBadge icon={icon} color={color} size={72} />
+    <View style={[styles.state, isCramped && styles.tight]}>
+      <IconBadge icon={icon} color={color} size={isCramped ? 44 : 72} />
       <Text
         maxFontSizeMultiplier={1.5}
         heading={2}
-        variant="dialogTitle"
+        variant={isCramped ? 'cardTitle' : 'dialogTitle'}
         centered
         style={styles.spaced}
       >
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.xxl,
   },
+  tight: { padding: space.xs },
   spaced: { maxWidth: '100%', marginTop: space.md },
   action: { paddingHorizontal: space.xxl },
 });

@@ -1,4 +1,4 @@
-import { space } from '@fourmost/theme';
+import { size, space } from '@fourmost/theme';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
@@ -39,7 +39,7 @@ export function ScreenHeader({ title, actions, exit }: ScreenHeaderProps) {
 
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <View style={styles.start}>
+      <View style={[styles.start, isCramped && styles.low]}>
         {way !== 'none' && (
           <IconButton
             icon={way === 'back' ? ArrowLeft : X}
@@ -75,6 +75,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
   },
   start: { flex: 1, minWidth: 128, minHeight: 64, flexDirection: 'row', alignItems: 'center' },
+  low: { minHeight: size.touch },
   title: { paddingLeft: space.sm + 2 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 }));

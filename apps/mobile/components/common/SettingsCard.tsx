@@ -2,6 +2,7 @@ import { space, type ColorName } from '@fourmost/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { RowCard } from './Card';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
@@ -15,10 +16,11 @@ interface SettingsCardProps {
 
 /** Rows under a title and a coloured icon. */
 export function SettingsCard({ icon, color, title, children }: SettingsCardProps) {
+  const { isCramped } = useLayout();
   return (
     <RowCard role="group" aria-label={title}>
       <View style={styles.head}>
-        <IconBadge icon={icon} color={color} size={32} />
+        {!isCramped && <IconBadge icon={icon} color={color} size={32} />}
         <Text heading={2} variant="cardTitle" fills>
           {title}
         </Text>

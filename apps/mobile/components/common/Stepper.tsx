@@ -2,6 +2,7 @@ import { space } from '@fourmost/theme';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -17,8 +18,21 @@ interface StepperProps {
 }
 
 export function Stepper({ value, min, max, text, lessLabel, moreLabel, onChange }: StepperProps) {
+  const { isCramped } = useLayout();
+  const words = (
+    <Text
+      variant="cardTitle"
+      centered
+      fills={!isCramped}
+      aria-live="polite"
+      style={isCramped && styles.ownLine}
+    >
+      {text}
+    </Text>
+  );
   return (
     <View style={styles.stepper}>
+      {isCramped && words}
       <IconButton
         outlined
         icon={Minus}
@@ -26,9 +40,7 @@ export function Stepper({ value, min, max, text, lessLabel, moreLabel, onChange 
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="cardTitle" centered fills aria-live="polite">
-        {text}
-      </Text>
+      {!isCramped && words}
       <IconButton
         outlined
         icon={Plus}
@@ -41,5 +53,12 @@ export function Stepper({ value, min, max, text, lessLabel, moreLabel, onChange 
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stepper: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    gap: space.xs,
+  },
+  ownLine: { width: '100%' },
 });

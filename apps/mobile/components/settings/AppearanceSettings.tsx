@@ -1,4 +1,5 @@
 import { updating } from '@fourmost/core';
+import { space } from '@fourmost/theme';
 import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
 import Palette from 'lucide-react-native/icons/palette';
@@ -11,9 +12,11 @@ import { useSave } from '../../hooks/useSave';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
-import { ListRow, OptionRow } from '../common/ListRow';
+import { Chip } from '../common/Chip';
+import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
 import { AccentPicker } from './AccentPicker';
+import { ChoiceRow } from './ChoiceRow';
 import { LanguageSheet } from './LanguageSheet';
 
 const THEMES = [
@@ -39,15 +42,17 @@ export function AppearanceSettings() {
           value={LANGUAGE_NAMES[user.locale]}
           onPress={() => setPickingLanguage(true)}
         />
-        {THEMES.map(({ theme, icon }) => (
-          <OptionRow
-            key={theme}
-            icon={icon}
-            title={t(`settings.themes.${theme}`)}
-            selected={theme === chosenTheme}
-            onPress={() => dispatch(preferencesChanged({ theme }))}
-          />
-        ))}
+        <ChoiceRow title={t('settings.theme')} choicesStyle={{ columnGap: space.sm }}>
+          {THEMES.map(({ theme, icon }) => (
+            <Chip
+              key={theme}
+              icon={icon}
+              label={t(`settings.themes.${theme}`)}
+              selected={theme === chosenTheme}
+              onPress={() => dispatch(preferencesChanged({ theme }))}
+            />
+          ))}
+        </ChoiceRow>
         <AccentPicker />
       </SettingsCard>
       {isPickingLanguage && (

@@ -1,6 +1,7 @@
 import type { Quadrant } from '@fourmost/core';
 import { radius, space, tint } from '@fourmost/theme';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useSlots } from '../../hooks/useRecords';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from '../common/Icon';
@@ -21,6 +22,9 @@ interface QuadrantGaugeProps {
   limit?: number;
 }
 
+/** The window widths from which half of one holds the longest name, "Suunnittele 10/10". */
+const HEAD_FITS = { withIcon: 360, atFullSize: 380 };
+
 /** How full a quadrant is, in its own colour. */
 export function QuadrantGauge({
   quadrant,
@@ -34,12 +38,16 @@ export function QuadrantGauge({
   const count = slots.count + incoming;
   const limit = coming.limit ?? slots.limit;
   const backgroundColor = tint(useColors()[quadrant]);
+  const { textWidth, isCramped } = useLayout();
+  const room = isHead && !isCramped ? textWidth : Infinity;
+  const variant = room < HEAD_FITS.atFullSize || isCramped ? 'row' : 'bodyStrong';
+  const hasIcon = isHead ? room >= HEAD_FITS.withIcon : !isCramped;
   return (
     <View style={[styles.gauge, isHead && styles.head, { backgroundColor }]}>
       <View style={styles.line}>
-        <Icon icon={QUADRANT_ICONS[quadrant]} size={16} color={quadrant} />
-        <Text variant="bodyStrong" color={quadrant} fills>{`${title} `}</Text>
-        <Text variant="bodyStrong" color={quadrant} style={styles.counter}>
+        {hasIcon && <Icon icon={QUADRANT_ICONS[quadrant]} size={16} color={quadrant} />}
+        <Text variant={variant} color={quadrant} fills>{`${title} `}</Text>
+        <Text variant={variant} color={quadrant} style={styles.counter}>
           {slotsText(count, limit)}
         </Text>
       </View>

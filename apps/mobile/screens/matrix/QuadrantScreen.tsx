@@ -19,6 +19,7 @@ import { useTaskFilters } from '../../components/matrix/useTaskFilters';
 import { QuadrantGauge } from '../../components/tasks/QuadrantGauge';
 import { SelectableTaskRow, TaskRow } from '../../components/tasks/TaskRow';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useLayout } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/params';
 
 function toggled(ids: ReadonlySet<string> | null, id: string) {
@@ -30,6 +31,7 @@ function toggled(ids: ReadonlySet<string> | null, id: string) {
 export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadrant'>) {
   const { t } = useTranslation();
   const { quadrant, projectId } = route.params;
+  const { isCramped } = useLayout();
   const tasks = useQuadrantTasks(quadrant, projectId);
   const { filters, chosen, choose, shown } = useTaskFilters(tasks);
   const [selectedIds, select] = useState<ReadonlySet<string> | null>(null);
@@ -65,6 +67,23 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
       onPress={() => navigation.navigate('NewTask', route.params)}
     />
   );
+  const head = (
+    <View style={[styles.head, isCramped && styles.inList]}>
+      <QuadrantGauge
+        quadrant={quadrant}
+        title={t(`common.quadrantMeanings.${quadrant}`)}
+        caption={projectId && t('matrix.inProject', { count: tasks.length })}
+      />
+      {filters.length > 0 && (
+        <ScrollView horizontal style={styles.filters} contentContainerStyle={styles.chips}>
+          <Chip label={t('common.all')} selected={!chosen} onPress={() => choose(null)} />
+          {filters.map(({ id, label }) => (
+            <Chip key={id} label={label} selected={id === chosen?.id} onPress={() => choose(id)} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
 
   return (
     <Screen
@@ -77,30 +96,13 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
       actions={actions}
       footer={footer}
     >
-      <View style={styles.head}>
-        <QuadrantGauge
-          quadrant={quadrant}
-          title={t(`common.quadrantMeanings.${quadrant}`)}
-          caption={projectId && t('matrix.inProject', { count: tasks.length })}
-        />
-        {filters.length > 0 && (
-          <ScrollView horizontal style={styles.filters} contentContainerStyle={styles.chips}>
-            <Chip label={t('common.all')} selected={!chosen} onPress={() => choose(null)} />
-            {filters.map(({ id, label }) => (
-              <Chip
-                key={id}
-                label={label}
-                selected={id === chosen?.id}
-                onPress={() => choose(id)}
-              />
-            ))}
-          </ScrollView>
-        )}
-      </View>
+      {!isCramped && <View style={styles.pinned}>{head}</View>}
       {tasks.length > 0 ? (
         <LongList
           items={shown}
           query={chosen?.id}
+          // With large text a pinned head would leave the rows no room.
+          ListHeaderComponent={isCramped ? head : null}
           renderRow={(task) =>
             selectedIds ? (
               <SelectableTaskRow
@@ -126,7 +128,9 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
 }
 
 const styles = StyleSheet.create({
-  head: { gap: space.sm, padding: space.lg, paddingBottom: 0 },
+  head: { gap: space.sm },
+  pinned: { padding: space.lg, paddingBottom: 0 },
+  inList: { paddingBottom: space.sm },
   filters: { marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
 });
