@@ -32,6 +32,15 @@ export function ReviewBatches({ session, onChange }: ReviewBatchesProps) {
   const chip = <QuadrantChip quadrant={quadrant} />;
   const total = taskCountOf(session);
   const turnTo = (next: number) => onChange((now) => turnedTo(now, next));
+  const buttons = (
+    <ButtonRow>
+      <Button variant="outline" label={t('review.stop')} onPress={() => onChange(stopped)} />
+      <Button
+        label={t(position < batches.length - 1 ? 'review.next' : 'review.finish')}
+        onPress={() => turnTo(position + 1)}
+      />
+    </ButtonRow>
+  );
 
   return (
     <Screen
@@ -40,15 +49,7 @@ export function ReviewBatches({ session, onChange }: ReviewBatchesProps) {
       width="form"
       scrolls={false}
       actions={!isCramped && <View style={styles.quadrant}>{chip}</View>}
-      footer={
-        <ButtonRow>
-          <Button variant="outline" label={t('review.stop')} onPress={() => onChange(stopped)} />
-          <Button
-            label={t(position < batches.length - 1 ? 'review.next' : 'review.finish')}
-            onPress={() => turnTo(position + 1)}
-          />
-        </ButtonRow>
-      }
+      footer={!isCramped && buttons}
     >
       <View style={styles.head}>
         <View style={styles.progress}>
@@ -74,6 +75,8 @@ export function ReviewBatches({ session, onChange }: ReviewBatchesProps) {
                 onOutcome={(outcome) => onChange((now) => withOutcome(now, task.id, outcome))}
               />
             ))}
+            {/* In large text, fixed buttons would leave no room for a card. */}
+            {isCramped && buttons}
           </ScrollView>
         ))}
       </Pager>
