@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { creating, updating } from '@fourmost/core';
+import { creating, deleting, updating } from '@fourmost/core';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../browser/fixtures';
 import { addTask, button, field, quadrant, taskIn, taskRow, tasksIn } from '../browser/matrix';
@@ -77,6 +77,7 @@ test('a note is saved at a pause, on leaving and on reload, and overwrites no ot
   await page.goto('/notes');
   await page.getByRole('link', { name: 'Ideas' }).click();
   await button(page, 'Edit').click();
+  await expect(editor).toHaveJSProperty('selectionStart', '# Ideas\nReloaded'.length);
   const [{ id }] = await stored();
   await server.apply(account, [updating('note', id, { body: 'From the laptop' })]);
   await expect(editor).toHaveValue('From the laptop');
@@ -103,6 +104,11 @@ test('a note is saved at a pause, on leaving and on reload, and overwrites no ot
   await expect
     .poll(stored)
     .toContainEqual(expect.objectContaining({ body: 'Mine', conflictOf: id }));
+
+  await server.apply(account, [deleting('note', id)]);
+  await button(page, 'Keep it').click();
+  await expect.poll(stored).toMatchObject([{ body: 'Theirs' }]);
+  await expect(page).toHaveURL(`/notes/${(await stored())[0].id}`);
 });
 
 test('markdown runs no HTML, loads no image and links only where it is safe to', async ({

@@ -1,11 +1,12 @@
 import type { TextVariant } from '@fourmost/theme';
-import { Text as Span, View } from 'react-native';
+import { ScrollView, Text as Span, View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { Text } from '../common/Text';
 import { Link } from './Link';
 import { TickBox } from './TickBox';
 
 const TICK_BOX = /^\[([ x])\] /i;
+const MIN_COLUMN_WIDTH = 112;
 
 /** The text that a list item starts with. */
 const openingOf = (item: ASTNode | undefined) =>
@@ -64,11 +65,26 @@ const cell: RenderFunction = (node, children, _parents, styles) => (
     key={node.key}
     variant={node.type === 'th' ? 'bodyStrong' : 'body'}
     selectable
-    style={styles.cell}
+    style={[styles.cell, styles[node.attributes.style]]}
   >
     {children}
   </Text>
 );
+
+/** A table with more columns than fit scrolls sideways by itself. */
+const table: RenderFunction = (node, children, _parents, styles) => {
+  const columns = node.children[0]?.children[0]?.children.length ?? 0;
+  return (
+    <ScrollView
+      key={node.key}
+      horizontal
+      tabIndex={0}
+      contentContainerStyle={[styles.grid, { width: columns * MIN_COLUMN_WIDTH }]}
+    >
+      {children}
+    </ScrollView>
+  );
+};
 
 const box = (style: string): RenderFunction =>
   function drawBox(node, children, _parents, styles) {
@@ -84,7 +100,7 @@ export const rules: RenderRules = {
   body: box('blocks'),
   blockquote: box('quote'),
   hr: box('rule'),
-  table: box('grid'),
+  table,
   thead: box('gridHead'),
   tr: box('gridRow'),
   th: cell,

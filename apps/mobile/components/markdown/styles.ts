@@ -26,8 +26,16 @@ export const useMarkdownStyles = themedStyles((colors) => ({
   marker: { minWidth: space.xl },
   box: { width: space.xl, paddingTop: 2 },
   itemBody: { flex: 1, gap: space.xs },
-  grid: { borderTopWidth: 1, borderColor: colors.divider },
+  grid: {
+    minWidth: '100%',
+    flexDirection: 'column',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
   gridHead: { backgroundColor: colors.fill },
   gridRow: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.divider },
-  cell: { flex: 1, padding: space.sm },
+  cell: { flex: 1, minWidth: 0, padding: space.sm },
+  // As the parser names a column's alignment.
+  'text-align:center': { textAlign: 'center' },
+  'text-align:right': { textAlign: 'right' },
 }));

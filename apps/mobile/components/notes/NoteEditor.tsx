@@ -2,11 +2,11 @@ import { NOTES_MAX } from '@fourmost/core';
 import type { NoteDraft } from '@fourmost/core/drafts';
 import { outlineOf } from '@fourmost/core/notes';
 import { space } from '@fourmost/theme';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
@@ -36,6 +36,7 @@ function Preview({ draft }: { draft: NoteDraft }) {
 /** `newIn` is the project of a note that does not exist yet. */
 export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: string | null }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const remove = useRemove('note');
   const draft = useNoteDraft(noteId, newIn);
@@ -44,6 +45,12 @@ export function NoteEditor({ noteId, newIn = null }: { noteId: string; newIn?: s
   const isStored = !!useRecord('note', id);
   const [isWriting, setWriting] = useState(draft.state.text === '');
   const leave = useDraftGuard(status === 'tooLong');
+
+  // A note kept after a delete has a new id. Following it restarts the screen, so not in mid-word.
+  const hasMoved = id !== noteId && isFocused && !isWriting && status === 'saved';
+  useEffect(() => {
+    if (hasMoved) navigation.navigate('Note', { id });
+  }, [hasMoved, id, navigation]);
 
   function switchView() {
     draft.save();

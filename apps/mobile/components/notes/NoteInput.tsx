@@ -1,5 +1,6 @@
 import type { NoteDraft } from '@fourmost/core/drafts';
 import { space, tint, typography } from '@fourmost/theme';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -10,12 +11,15 @@ export function NoteInput({ draft }: { draft: NoteDraft }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const text = useDraftState(draft, 'text');
+  const [end] = useState({ start: text.length, end: text.length });
   return (
     <TextInput
       value={text}
       onChangeText={(typed) => draft.type(typed)}
       multiline
       autoFocus
+      // Phones start at the end by themselves. A browser would start before the title.
+      selection={Platform.OS === 'web' ? end : undefined}
       aria-label={t('projects.note.title')}
       placeholder={t('projects.note.prompt')}
       placeholderTextColor={colors.muted}

@@ -10,7 +10,7 @@ export default function NoteScreen({ route }: ScreenProps<'Note'>) {
   if (newIn && asId(id) === id) return <NoteEditor noteId={id} newIn={asId(newIn)} />;
   return (
     <WithRecord entity="note" id={id} outlivesRecord>
-      {() => <NoteEditor noteId={id} />}
+      {(note) => <NoteEditor noteId={note.id} />}
     </WithRecord>
   );
 }

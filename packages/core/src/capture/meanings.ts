@@ -1,5 +1,5 @@
 import type { RepeatRule } from '../schemas/records';
-import { firstOccurrence, nextOccurrence } from '../tasks/repeat';
+import { firstOccurrence, nextOccurrence, repeatEvery } from '../tasks/repeat';
 import { addDays, mondayOf, weekdayOf, type Day } from '../time/days';
 import type { DateMeaning, RepeatMeaning } from './languages/language';
 
@@ -23,16 +23,6 @@ export function calendarDay(year: number, month: number, day: number): Day | nul
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
   return exists ? date.toISOString().slice(0, 10) : null;
 }
-
-export const repeatEvery = (unit: RepeatRule['unit'], rest?: Partial<RepeatRule>): RepeatRule => ({
-  unit,
-  interval: 1,
-  weekdays: [],
-  monthDay: null,
-  from: 'due',
-  waitInLater: false,
-  ...rest,
-});
 
 const after = (day: Day, interval: number, unit: RepeatRule['unit']) =>
   nextOccurrence(repeatEvery(unit, { interval }), day, day).dueDate;

@@ -12,10 +12,12 @@ export function vocabulary<Meaning extends string>(spellings: Record<Meaning, st
   return (text: string) => known.get(keyOf(text));
 }
 
-/** Also finds a word that is numbered or adorned: "1 - High", "✅ Done". */
+/** What does not change a label: "1 - High", "✅ Done", "1.0". */
+const TRIMMINGS = /^\(?\d ?[.)–-](?!\d)|\p{So}|[.,]0+$/gu;
+
 function labels<Meaning extends string>(spellings: Record<Meaning, string>) {
   const find = vocabulary(spellings);
-  return (text: string) => (find(text) ?? find(text.replace(/\P{L}/gu, '')))?.meaning;
+  return (text: string) => (find(text) ?? find(text.replace(TRIMMINGS, '')))?.meaning;
 }
 
 const YES =
@@ -54,8 +56,8 @@ const statusNamed = labels({
 
 /** A word, or how much is done, as a percentage or as Outlook's share of one. */
 export function statusOf(text: string) {
-  if (/^(100([.,]0+)?\s?%?|1[.,]0+)$/.test(text)) return 'DONE';
-  return /^(\d\d?([.,]\d+)?\s?%|\d\d|0[.,]\d+)$/.test(text) ? 'OPEN' : statusNamed(text);
+  if (/^(100([.,]0+)?(\s?%.*)?|1[.,]0+)$/.test(text)) return 'DONE';
+  return /^(\d\d?([.,]\d+)?\s?%.*|\d\d|0[.,]\d+)$/.test(text) ? 'OPEN' : statusNamed(text);
 }
 
 export const quadrantNamed = labels({

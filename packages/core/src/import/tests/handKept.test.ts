@@ -20,6 +20,10 @@ test.each([
   ]);
 });
 
+test.each(['50% done', '1/2 done', 'Not done', '0,500'])('%s leaves a task open', (status) => {
+  expect(importing(`Task;Status\nCall;${status}`).tasks).toMatchObject([{ status: 'OPEN' }]);
+});
+
 test('a completion date is the deadline in a sheet that has no other', () => {
   expect(importing('Tarea;Fecha de finalización\nOferta;25/01/2027').tasks).toMatchObject([
     { status: 'OPEN', dueDate: '2027-01-25' },
