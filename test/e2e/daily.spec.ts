@@ -199,4 +199,8 @@ test('Due gathers deadlines from every quadrant', async ({ page, openApp }) => {
     'This week',
   ]);
   await expect(page.getByRole('link')).toHaveText([/Passport/, /Flights/, /Roadmap/]);
+
+  // The second click finds the next task's ring under the pointer, and must leave it alone.
+  await button(page, 'Complete, Passport').dblclick({ delay: 100 });
+  await expect(page.getByRole('link')).toHaveText([/Flights/, /Roadmap/]);
 });

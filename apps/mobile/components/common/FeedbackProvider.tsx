@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { useDoubleClickGuard } from '../../hooks/useDoubleClickGuard';
 import {
   FeedbackContext,
   type Feedback,
@@ -19,6 +20,7 @@ interface Asked {
 export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [notice, setNotice] = useState<(Notice & { serial: number }) | null>(null);
   const [[asked], setQuestions] = useState<Asked[]>([]);
+  useDoubleClickGuard();
 
   const feedback = useMemo<Feedback>(() => {
     const ask = (question: Asked['question']) =>

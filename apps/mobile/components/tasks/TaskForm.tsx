@@ -2,7 +2,7 @@ import { withoutPhrases, type Phrase } from '@fourmost/core/capture';
 import { firstOccurrence } from '@fourmost/core/tasks';
 import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useDates';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
@@ -130,4 +130,7 @@ export function TaskForm({ title, draftName, initialValues, onSave }: TaskFormPr
   );
 }
 
-const styles = StyleSheet.create({ notes: { minHeight: 140 } });
+const styles = StyleSheet.create({
+  // A phone's field grows with its text by itself.
+  notes: { minHeight: 104, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
+});

@@ -45,7 +45,7 @@ export function WeekdayPicker({
 const useStyles = themedStyles((colors) => ({
   week: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginHorizontal: -space.sm },
   day: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: 36,
     minHeight: size.touch,
     alignItems: 'center',

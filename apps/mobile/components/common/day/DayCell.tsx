@@ -38,6 +38,7 @@ export function DayCell({ day, isChosen, isInMonth, isTabStop, onPress }: DayCel
 const useStyles = themedStyles((colors) => ({
   cell: {
     flex: 1,
+    marginHorizontal: 1,
     height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
