@@ -15,6 +15,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** False for content that scrolls and pads itself, such as a long list. */
   scrolls?: boolean;
+  /** For content with no control in it. The page then takes the focus, so that keys can scroll it. */
+  isOnlyRead?: boolean;
   /** How far the content spreads in a wide window. */
   width?: 'form' | 'page' | 'full';
 }
@@ -25,6 +27,7 @@ export function Screen({
   children,
   footer,
   scrolls = true,
+  isOnlyRead,
   width = 'page',
   ...header
 }: ScreenProps) {
@@ -54,6 +57,7 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             {...fieldInSight}
+            tabIndex={isOnlyRead ? 0 : undefined}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, gutters]}

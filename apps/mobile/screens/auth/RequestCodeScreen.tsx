@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { SendCodeForm } from '../../components/auth/SendCodeForm';
-import { Button } from '../../components/common/Button';
+import { Button, ButtonRow } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/params';
 import { signInWithCode } from '../../store/account';
 
-export default function RequestCodeScreen({ route }: ScreenProps<'RequestCode'>) {
+export default function RequestCodeScreen({ route, navigation }: ScreenProps<'RequestCode'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { purpose } = route.params;
@@ -37,6 +37,20 @@ export default function RequestCodeScreen({ route }: ScreenProps<'RequestCode'>)
           intro={t(`auth.${purpose}.intro`)}
           onSent={(sentTo) => setRequest({ email: sentTo, isSent: true })}
         />
+      )}
+      {purpose === 'create' && !isSent && (
+        <ButtonRow>
+          <Button
+            variant="text"
+            label={t('about.terms.title')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <Button
+            variant="text"
+            label={t('about.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </ButtonRow>
       )}
     </Screen>
   );

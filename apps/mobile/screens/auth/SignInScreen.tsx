@@ -12,8 +12,10 @@ import { PasswordForm } from '../../components/auth/PasswordForm';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { MatrixArt } from '../../components/onboarding/MatrixArt';
 import { LanguageSheet } from '../../components/settings/LanguageSheet';
 import { useLocale } from '../../hooks/useLanguage';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { signInWithCode } from '../../store/account';
@@ -30,6 +32,7 @@ export default function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const locale = useLocale();
+  const { isWide } = useLayout();
   const hasExpired = useAppSelector((state) => state.session.expiredEmail !== null);
   const url = useLinkingURL();
   const [declinedUrl, declineUrl] = useState<string | null>(null);
@@ -37,32 +40,41 @@ export default function SignInScreen() {
   const mailed = url !== declinedUrl && mailedCodeIn(url);
 
   return (
-    <Screen width="form">
-      <View style={styles.page}>
-        <BrandHeading level={1} />
-        {hasExpired && <Banner icon={Clock} color="warning" message={t('auth.expired')} />}
-        {mailed ? (
-          <>
-            <CodeForm
-              key={url}
-              {...mailed}
-              asksPassword={false}
-              submitLabel={t('auth.signIn')}
-              onVerify={(request) => dispatch(signInWithCode(request))}
-            />
-            <Button variant="text" label={t('auth.usePassword')} onPress={() => declineUrl(url)} />
-          </>
-        ) : (
-          <PasswordForm />
-        )}
-        <OfferedLogins />
-        <Button
-          variant="text"
-          icon={Languages}
-          label={LANGUAGE_NAMES[locale]}
-          about={t('settings.language')}
-          onPress={() => setPickingLanguage(true)}
-        />
+    <Screen width="full">
+      <View style={[styles.page, isWide && styles.sideBySide]}>
+        <View style={styles.column}>
+          <BrandHeading level={1} />
+          {isWide && <MatrixArt />}
+        </View>
+        <View style={styles.column}>
+          {hasExpired && <Banner icon={Clock} color="warning" message={t('auth.expired')} />}
+          {mailed ? (
+            <>
+              <CodeForm
+                key={url}
+                {...mailed}
+                asksPassword={false}
+                submitLabel={t('auth.signIn')}
+                onVerify={(request) => dispatch(signInWithCode(request))}
+              />
+              <Button
+                variant="text"
+                label={t('auth.usePassword')}
+                onPress={() => declineUrl(url)}
+              />
+            </>
+          ) : (
+            <PasswordForm />
+          )}
+          <OfferedLogins />
+          <Button
+            variant="text"
+            icon={Languages}
+            label={LANGUAGE_NAMES[locale]}
+            about={t('settings.language')}
+            onPress={() => setPickingLanguage(true)}
+          />
+        </View>
       </View>
       {isPickingLanguage && (
         <LanguageSheet
@@ -75,5 +87,7 @@ export default function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: 420, margin: 'auto', gap: space.md },
+  page: { marginVertical: 'auto', alignItems: 'center', gap: space.md },
+  sideBySide: { flexDirection: 'row', justifyContent: 'center', gap: 80 },
+  column: { width: '100%', maxWidth: 420, flexShrink: 1, gap: space.md },
 });

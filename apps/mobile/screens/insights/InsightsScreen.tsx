@@ -67,7 +67,7 @@ export default function InsightsScreen() {
       </Screen>
     );
   return (
-    <Screen title={t('insights.title')}>
+    <Screen title={t('insights.title')} isOnlyRead>
       <View style={styles.stats}>
         <StatCard
           icon={CircleCheck}
