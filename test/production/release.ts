@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, renameSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { TestServer } from '../support';
@@ -5,10 +6,10 @@ import { startProcess } from '../support/process';
 
 const APPS = join(__dirname, '../../apps');
 const SCRIPTS = '_expo/static/js/web';
-const SCRIPT_HASH_OR_REVISION = /[0-9a-f]{32}(?=\.js)|(?<=revision:")[0-9a-f]{32}/g;
+const SCRIPT_HASH = /[0-9a-f]{32}(?=\.js)/g;
 
 const rehashed = (text: string) =>
-  text.replace(SCRIPT_HASH_OR_REVISION, (hash) => [...hash].reverse().join(''));
+  text.replace(SCRIPT_HASH, (digits) => [...digits].reverse().join(''));
 
 export type Release = Awaited<ReturnType<typeof startRelease>>;
 
@@ -32,10 +33,13 @@ export async function startRelease(setup: TestServer, folder: string) {
 
     /** As a deployment that changes every script: the old ones are gone from the server. */
     publishNext() {
-      for (const file of [...scripts(), join(web, 'index.html'), join(web, 'sw.js')]) {
+      const [page, worker] = [join(web, 'index.html'), join(web, 'sw.js')];
+      for (const file of [...scripts(), page, worker]) {
         writeFileSync(file, rehashed(readFileSync(file, 'utf8')));
         renameSync(file, rehashed(file));
       }
+      const integrity = hash('sha256', readFileSync(page), 'base64');
+      writeFileSync(worker, readFileSync(worker, 'utf8').replace(/(?<=sha256-)[^"]+/, integrity));
     },
   };
 }
