@@ -1,4 +1,4 @@
-const { name, slug, scheme, version, userInterfaceStyle } =
+const { name, slug, scheme, version, userInterfaceStyle, experiments } =
   require('@fourmost/mobile/app.json').expo;
 
 module.exports = {
@@ -7,5 +7,6 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
+  experiments,
   web: { output: 'single', favicon: '../apps/mobile/assets/icon.png' },
 };

@@ -1,9 +1,9 @@
 import { useFonts } from 'expo-font';
 import { useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashGuard } from './components/common/CrashGuard';
+import { GestureRoot } from './components/common/GestureRoot';
 import { ThemeProvider } from './components/common/ThemeProvider';
 import { FONT_FILES } from './config/fonts';
 import { useDeviceEvents } from './hooks/useDeviceEvents';
@@ -35,7 +35,7 @@ export function App({ services, children }: { services: Services; children?: Rea
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView>
+        <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
               <CrashGuard>
@@ -44,7 +44,7 @@ export function App({ services, children }: { services: Services; children?: Rea
               {children}
             </ThemeProvider>
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </Provider>
     </ServicesContext>
   );

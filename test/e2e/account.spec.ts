@@ -136,10 +136,10 @@ test('a screen that fails to load keeps the queue and offers a way back', async 
   server,
   openApp,
 }) => {
+  await page.route(/DueScreen/, (route) => route.abort());
   const { user } = await openApp();
   await expect(page.getByText('No tasks yet')).toBeVisible();
   await setOffline(page, true);
-  await page.route(/DueScreen/, (route) => route.abort());
   await addTask(page, 'Queued');
   await button(page, 'Due').click();
   await button(page, 'Back to the start').click();

@@ -1,6 +1,7 @@
 import { fonts, radius, tint, type Palette, type Scheme } from '@fourmost/theme';
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Under its other name, MD3LightTheme, Paper's Babel plugin misses the theme and bundles everything.
+import { configureFonts, DefaultTheme as PaperDefaults, type MD3Theme } from 'react-native-paper';
 
 const paperFonts = configureFonts({
   config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
@@ -8,7 +9,7 @@ const paperFonts = configureFonts({
 
 /** Names every Paper colour, so that none of its default purple can show. */
 export const paperTheme = (colors: Palette, scheme: Scheme): MD3Theme => ({
-  ...MD3LightTheme,
+  ...PaperDefaults,
   dark: scheme === 'dark',
   roundness: radius.control,
   fonts: paperFonts,
@@ -42,7 +43,7 @@ export const paperTheme = (colors: Palette, scheme: Scheme): MD3Theme => ({
     inverseSurface: colors.text,
     inverseOnSurface: colors.page,
     inversePrimary: colors.page,
-    shadow: MD3LightTheme.colors.shadow,
+    shadow: PaperDefaults.colors.shadow,
     scrim: colors.scrim,
     backdrop: colors.scrim,
     elevation: {

@@ -1,7 +1,7 @@
 import type { Save, Task } from '@fourmost/core';
 import { redirectedToLater } from '@fourmost/core/tasks';
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { errorText } from '../locales/errorText';
 import { withEngine } from '../store/engine';
 import type { RootState } from '../store/rootReducer';
@@ -31,7 +31,6 @@ function taskIn({ intents }: Save, state: RootState): Partial<Task> {
  * whether it was saved.
  */
 export function useSave() {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getState = useGetState();
   const feedback = useFeedback();
@@ -77,5 +76,5 @@ export function useSave() {
       }
       return true;
     };
-  }, [dispatch, feedback, getState, haptics, t]);
+  }, [dispatch, feedback, getState, haptics]);
 }

@@ -1,8 +1,8 @@
 import { deleting, fitTitle, type Quadrant, type Task } from '@fourmost/core';
 import { archiving, completing, moving, reopening } from '@fourmost/core/tasks';
+import { t } from 'i18next';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RootState } from '../store/rootReducer';
 import { selectRecord, selectStepsOf } from '../store/selectors/records';
 import { useFeedback } from './useFeedback';
@@ -15,7 +15,6 @@ const named = (task: Task) => ({ title: fitTitle(task.title, 48).title });
 
 /** What can be done to a task from any screen. Each resolves with whether it was done. */
 export function useTaskActions() {
-  const { t } = useTranslation();
   const save = useSave();
   const getState = useGetState();
   const { confirm } = useFeedback();
@@ -62,5 +61,5 @@ export function useTaskActions() {
         );
       },
     };
-  }, [confirm, getState, haptics, save, t]);
+  }, [confirm, getState, haptics, save]);
 }

@@ -11,6 +11,7 @@ import { isOpenTo, ROUTES } from './routes';
 import { SHORTCUTS } from './shortcuts';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
+import { usePreloading } from './usePreloading';
 
 function StackLayout(props: StackLayoutProps) {
   const { isWide } = useLayout();
@@ -33,6 +34,7 @@ function StackLayout(props: StackLayoutProps) {
 }
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  usePreloading(isSignedIn);
   const home = isSignedIn ? 'Tabs' : 'SignIn';
   const routes = Object.entries(ROUTES).filter(([name]) => isOpenTo(name, isSignedIn));
   return (

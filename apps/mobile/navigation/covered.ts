@@ -10,5 +10,6 @@ export const covered: ViewStyle = {
   ...StyleSheet.absoluteFill,
   opacity: 0,
   pointerEvents: 'none',
-  ...(Platform.OS === 'web' && { visibility: 'hidden' }),
+  // The second spares the browser restyling the whole screen at each covering and uncovering.
+  ...(Platform.OS === 'web' && { visibility: 'hidden', contentVisibility: 'hidden' }),
 };

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useDoubleClickGuard } from '../../hooks/useDoubleClickGuard';
 import {
   FeedbackContext,
@@ -18,7 +18,9 @@ interface Asked {
 }
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
-  const [notice, setNotice] = useState<(Notice & { serial: number }) | null>(null);
+  const [latestNotice, setNotice] = useState<(Notice & { serial: number }) | null>(null);
+  // The change is drawn first, and the snackbar that tells of it a frame later.
+  const notice = useDeferredValue(latestNotice);
   const [[asked], setQuestions] = useState<Asked[]>([]);
   useDoubleClickGuard();
 

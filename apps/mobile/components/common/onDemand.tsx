@@ -5,11 +5,12 @@ import { createElement, useEffect, useState, type ComponentType } from 'react';
  * its content back for 300 ms even when the code is there at once.
  */
 export function onDemand<Props extends object>(
-  load: () => Promise<{ default: ComponentType<Props> }>,
+  load: () => Promise<ComponentType<Props> | { default: ComponentType<Props> }>,
 ) {
   let loaded: ComponentType<Props> | undefined;
   const preload = async () => {
-    loaded ??= (await load()).default;
+    const found = loaded ?? (await load());
+    loaded = 'default' in found ? found.default : found;
   };
 
   function OnDemand(props: Props) {

@@ -2,9 +2,9 @@ import type { Quadrant } from '@fourmost/core';
 import { radius, size, space } from '@fourmost/theme';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, use, useMemo } from 'react';
+import { memo, use, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useSlots } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
@@ -40,10 +40,9 @@ export const QuadrantCard = memo(function QuadrantCard({
   const hasData = useAppSelector((state) => state.sync.hasData);
   const tasks = useQuadrantTasks(quadrant, projectId);
   const laterRows = laterRowsIn(useWindowDimensions().height);
-  const drawn = useMemo(
-    () => (quadrant === 'LATER' ? tasks.slice(0, laterRows) : tasks),
-    [laterRows, quadrant, tasks],
-  );
+  // Rows that only scrolling can show are drawn after the first frame.
+  const mostRows = useDeferredValue(quadrant === 'LATER' ? laterRows : Infinity, laterRows - 2);
+  const drawn = useMemo(() => tasks.slice(0, mostRows), [mostRows, tasks]);
   const { below, footReach, onLayout, onScroll, onRowLayout } = useRowsBelow(
     drawn,
     tasks.length,
@@ -74,6 +73,7 @@ export const QuadrantCard = memo(function QuadrantCard({
         scrollEventThrottle={50}
         onLayout={onLayout}
         onScroll={onScroll}
+        style={styles.list}
         contentContainerStyle={styles.rows}
       >
         {drawn.map((task) => (
@@ -83,7 +83,7 @@ export const QuadrantCard = memo(function QuadrantCard({
             onStartShouldSetResponderCapture={() => board?.press(task) ?? false}
             onLayout={(event) => onRowLayout(task.id, event)}
           >
-            <TaskRow task={task} compact={!isWide} />
+            <TaskRow task={task} compact={!isWide} oneLine={isWide} />
           </View>
         ))}
         {tasks.length === 0 &&
@@ -120,6 +120,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radius.card,
   },
+  // The padding keeps the keyboard's focus from resting on a row under the foot.
+  list: { flex: 1, ...(Platform.OS === 'web' && { scrollPaddingBottom: size.touch }) },
   rows: { flexGrow: 1 },
   row: { borderBottomWidth: 1, borderColor: colors.divider },
   meaning: { marginVertical: 'auto', padding: space.lg },

@@ -7,9 +7,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { useFailureActions } from './useFailureActions';
 
-/** Failures from before this were announced in an earlier run. */
-const LAUNCHED_AT = new Date().toISOString();
-
 /** Tells of a refused edit or a failed write as it happens, whichever screen is open. */
 export function SyncAlerts() {
   const { t } = useTranslation();
@@ -18,6 +15,8 @@ export function SyncAlerts() {
   const { offerLater } = useFailureActions();
   const failures = useAppSelector(({ sync }) => sync.failures);
   const storageFailed = useAppSelector(({ sync }) => sync.storageFailed);
+  // Failures from before this were announced in an earlier run.
+  const launchedAt = useAppSelector(({ device }) => device.launchedAt);
   const announced = useRef(new Set<string>());
   useUnloadWarning(useAppSelector(({ sync }) => sync.storageFailed && sync.unsent > 0));
 
@@ -40,11 +39,11 @@ export function SyncAlerts() {
 
   useEffect(() => {
     const fresh = failures.filter(
-      ({ id, failedAt }) => failedAt >= LAUNCHED_AT && !announced.current.has(id),
+      ({ id, failedAt }) => failedAt >= launchedAt && !announced.current.has(id),
     );
     for (const { id } of fresh) announced.current.add(id);
     void announceFailures(fresh);
-  }, [failures]);
+  }, [failures, launchedAt]);
 
   useEffect(() => {
     if (storageFailed) announceStorage();

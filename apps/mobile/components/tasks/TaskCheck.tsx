@@ -2,21 +2,19 @@ import type { Task } from '@fourmost/core';
 import { size } from '@fourmost/theme';
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { Touchable } from '../common/Touchable';
 import { Ring } from './Ring';
 
 /** The ring that completes an open task in one tap, and reopens a finished one. */
-export function TaskCheck({ task }: { task: Task }) {
-  const { t } = useTranslation();
+export function TaskCheck({ task, verb }: { task: Task; verb: string }) {
   const { complete, reopen } = useTaskActions();
   const isOpen = task.status === 'OPEN';
 
   return (
     <Touchable
-      label={`${t(isOpen ? 'tasks.complete' : 'tasks.reopen')}, ${task.title}`}
+      label={`${verb}, ${task.title}`}
       onPress={() => void (isOpen ? complete(task) : reopen(task))}
       style={styles.target}
     >

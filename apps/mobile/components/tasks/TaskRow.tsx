@@ -18,13 +18,15 @@ function TaskTexts({
   title,
   facts,
   compact,
+  oneLine,
 }: {
   title: string;
   facts: ReturnType<typeof useTaskFacts>;
   compact?: boolean;
+  oneLine?: boolean;
 }) {
   return (
-    <View style={styles.texts}>
+    <View style={[styles.texts, oneLine && styles.textsInLine]}>
       <Text variant={compact ? 'row' : 'bodyMedium'} numberOfLines={compact ? 2 : 3}>
         {title}
       </Text>
@@ -53,6 +55,8 @@ interface TaskRowProps {
   task: Task;
   /** For a quadrant on a phone. */
   compact?: boolean;
+  /** For a quadrant in a wide window, where the facts fit beside the title. */
+  oneLine?: boolean;
   /** For a list that mixes quadrants. */
   showsQuadrant?: boolean;
 }
@@ -60,6 +64,7 @@ interface TaskRowProps {
 export const TaskRow = memo(function TaskRow({
   task,
   compact = false,
+  oneLine,
   showsQuadrant,
 }: TaskRowProps) {
   const { t } = useTranslation();
@@ -73,14 +78,14 @@ export const TaskRow = memo(function TaskRow({
 
   return (
     <View style={[styles.row, compact && styles.compactRow]}>
-      <TaskCheck task={task} />
+      <TaskCheck task={task} verb={t(task.status === 'OPEN' ? 'tasks.complete' : 'tasks.reopen')} />
       <Touchable
         role="link"
         label={spoken.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
-        style={[styles.body, compact && styles.compactBody]}
+        style={[styles.body, compact && styles.compactBody, oneLine && styles.bodyInLine]}
       >
-        <TaskTexts title={task.title} facts={facts} compact={compact} />
+        <TaskTexts title={task.title} facts={facts} compact={compact} oneLine={oneLine} />
         {showsQuadrant && <QuadrantChip quadrant={task.quadrant} />}
       </Touchable>
     </View>
@@ -129,12 +134,21 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: space.sm,
+    rowGap: space.xs,
     paddingVertical: space.md,
     paddingRight: space.md,
     paddingLeft: 2,
   },
   compactBody: { marginLeft: -5, paddingVertical: space.xs + 1, paddingRight: space.xs },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  bodyInLine: { paddingVertical: 3 },
+  textsInLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   factText: { flexShrink: 1 },

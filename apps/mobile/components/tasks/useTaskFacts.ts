@@ -9,9 +9,10 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Repeat from 'lucide-react-native/icons/repeat';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { useDates } from '../../hooks/useDates';
+import { useToday } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
+import { dateTexts } from '../../locales/dateTexts';
 import { selectStepProgress } from '../../store/selectors/records';
 
 interface Fact {
@@ -23,15 +24,15 @@ interface Fact {
 /** What a row says under a task's title, most pressing first. */
 export function useTaskFacts(task: Task, withProject: boolean) {
   const { t } = useTranslation();
-  const dates = useDates();
+  const today = useToday();
   const project = useRecord('project', withProject ? task.projectId : null);
   const progress = useAppSelector((state) => selectStepProgress(state, task.id));
 
   const facts: Fact[] = [];
   if (task.status === 'OPEN' && task.dueDate) {
-    const text = dates.short(task.dueDate);
+    const text = dateTexts(t, today).short(task.dueDate);
     facts.push(
-      task.dueDate < dates.today
+      task.dueDate < today
         ? { icon: CircleAlert, text, color: 'danger' }
         : { icon: task.repeat ? Repeat : Calendar, text },
     );

@@ -12,23 +12,17 @@ export interface AssistantParams {
 export const assistantRoutes: Routes<AssistantParams> = {
   Assistant: {
     path: 'assistant',
-    screen: onDemand(async () => ({
-      default: (await import('../../screens/assistant')).AssistantScreen,
-    })),
+    screen: onDemand(async () => (await import('../../screens/assistant')).AssistantScreen),
     isPanel: true,
   },
   Voice: {
     path: 'voice',
-    screen: onDemand(async () => ({
-      default: (await import('../../screens/assistant')).VoiceScreen,
-    })),
+    screen: onDemand(async () => (await import('../../screens/assistant')).VoiceScreen),
     isPanel: true,
   },
   AiSettings: {
     path: 'settings/ai',
-    screen: onDemand(async () => ({
-      default: (await import('../../screens/assistant')).AiSettingsScreen,
-    })),
+    screen: onDemand(async () => (await import('../../screens/assistant')).AiSettingsScreen),
     isPanel: true,
   },
 };

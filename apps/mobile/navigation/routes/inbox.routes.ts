@@ -8,12 +8,9 @@ export interface InboxParams {
   MakeTask: { id: string };
 }
 
-const screen = (name: 'InboxScreen' | 'ConnectedAccountsScreen' | 'MakeTaskScreen') =>
-  onDemand(async () => ({ default: (await import('../../screens/inbox'))[name] }));
-
 export const inboxTab: Tab = {
   path: 'inbox',
-  screen: screen('InboxScreen'),
+  screen: onDemand(async () => (await import('../../screens/inbox')).InboxScreen),
   icon: Inbox,
   label: 'common.tabs.inbox',
 };
@@ -21,8 +18,12 @@ export const inboxTab: Tab = {
 export const inboxRoutes: Routes<InboxParams> = {
   ConnectedAccounts: {
     path: 'settings/accounts',
-    screen: screen('ConnectedAccountsScreen'),
+    screen: onDemand(async () => (await import('../../screens/inbox')).ConnectedAccountsScreen),
     isPanel: true,
   },
-  MakeTask: { path: 'inbox/:id/task', screen: screen('MakeTaskScreen'), isPanel: true },
+  MakeTask: {
+    path: 'inbox/:id/task',
+    screen: onDemand(async () => (await import('../../screens/inbox')).MakeTaskScreen),
+    isPanel: true,
+  },
 };

@@ -8,9 +8,7 @@ export interface ReviewParams {
 export const reviewRoutes: Routes<ReviewParams> = {
   Review: {
     path: 'review',
-    screen: onDemand(async () => ({
-      default: (await import('../../screens/assistant')).ReviewScreen,
-    })),
+    screen: onDemand(async () => (await import('../../screens/assistant')).ReviewScreen),
     isPanel: true,
   },
 };

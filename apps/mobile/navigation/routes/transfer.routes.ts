@@ -7,10 +7,14 @@ export interface TransferParams {
 }
 
 // One download for both screens: the CSV library that they share would otherwise join the first.
-const screen = (name: keyof TransferParams) =>
-  onDemand(async () => ({ default: (await import('../../screens/transfer'))[name] }));
-
 export const transferRoutes: Routes<TransferParams> = {
-  Import: { path: 'import', screen: screen('Import') },
-  Export: { path: 'export', screen: screen('Export'), isPanel: true },
+  Import: {
+    path: 'import',
+    screen: onDemand(async () => (await import('../../screens/transfer')).Import),
+  },
+  Export: {
+    path: 'export',
+    screen: onDemand(async () => (await import('../../screens/transfer')).Export),
+    isPanel: true,
+  },
 };

@@ -3,7 +3,11 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: () => ({ online: true, today: dayOf(Date.now()) }),
+  initialState: () => ({
+    online: true,
+    today: dayOf(Date.now()),
+    launchedAt: new Date().toISOString(),
+  }),
   reducers: {
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;

@@ -1,14 +1,12 @@
 import type { Quadrant } from '@fourmost/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../../hooks/useServices';
 import { useTaskActions } from '../../../hooks/useTaskActions';
 import { createDragBoard, DragContext, type Lift } from './dragBoard';
+import type { DragEvents } from './dragEvents';
+import { DragSurface } from './DragSurface';
 import { DropZone } from './DropZone';
-import { LiftedTask } from './LiftedTask';
-import { useDragGesture, type DragEvents } from './useDragGesture';
-import { useHeldPointer } from './useHeldPointer';
 
 /** Lets any row inside be dragged to another quadrant, with one gesture for them all. */
 export function DragArea({ children }: { children: ReactNode }) {
@@ -37,17 +35,11 @@ export function DragArea({ children }: { children: ReactNode }) {
     }),
     [board, haptics, move],
   );
-  const { gesture, pointer } = useDragGesture(events);
-  useHeldPointer(lift !== null);
 
   return (
     <DragContext value={board}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          collapsable={false}
-          style={styles.area}
-          onStartShouldSetResponderCapture={() => board.press(null)}
-        >
+      <DragSurface events={events} lifted={lift?.task}>
+        <View style={styles.area} onStartShouldSetResponderCapture={() => board.press(null)}>
           {children}
           <View
             aria-hidden
@@ -58,10 +50,9 @@ export function DragArea({ children }: { children: ReactNode }) {
             {lift?.targets.map((zone) => (
               <DropZone key={zone.quadrant} zone={zone} isAimedAt={zone.quadrant === aim} />
             ))}
-            {lift && <LiftedTask task={lift.task} pointer={pointer} />}
           </View>
         </View>
-      </GestureDetector>
+      </DragSurface>
     </DragContext>
   );
 }

@@ -1,39 +1,27 @@
 import type { Task } from '@fourmost/core';
 import { motion, radius, tint } from '@fourmost/theme';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/useTheme';
 import { TaskRow } from '../../tasks/TaskRow';
-import type { Point } from './useDragGesture';
 
 const WIDTH = 190;
 /** Above the finger, so that the title stays readable. */
 const RISE = 52;
 
-export function LiftedTask({ task, pointer }: { task: Task; pointer: SharedValue<Point> }) {
+/** `isStill` is for a user who has asked for less motion. */
+export function LiftedTask({ task, isStill }: { task: Task; isStill: boolean }) {
   const styles = useStyles();
-  const isStill = useReducedMotion();
-  const following = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: pointer.get().x - WIDTH / 2 },
-      { translateY: pointer.get().y - RISE },
-      { scale: isStill ? 1 : motion.liftScale },
-      { rotate: isStill ? '0deg' : motion.liftTilt },
-    ],
-  }));
   return (
-    <Animated.View style={[styles.card, following]}>
+    <View aria-hidden style={[styles.card, !isStill && styles.tilted]}>
       <TaskRow task={task} compact />
-    </Animated.View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    position: 'absolute',
+    top: -RISE,
+    left: -WIDTH / 2,
     width: WIDTH,
     backgroundColor: colors.card,
     borderWidth: 2,
@@ -41,4 +29,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     boxShadow: `0 8px 24px ${tint(colors.primary, 0.3)}`,
   },
+  tilted: { transform: [{ scale: motion.liftScale }, { rotate: motion.liftTilt }] },
 }));

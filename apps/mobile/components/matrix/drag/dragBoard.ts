@@ -1,7 +1,7 @@
 import type { Quadrant, Task } from '@fourmost/core';
 import { createContext } from 'react';
 import type { LayoutRectangle, View } from 'react-native';
-import type { Point } from './useDragGesture';
+import type { Point } from './dragEvents';
 
 /** Where a quadrant's card is within the drag area. */
 export interface Zone extends LayoutRectangle {
