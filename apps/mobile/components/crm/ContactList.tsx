@@ -72,7 +72,7 @@ export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
     terms.length === 0 || terms === shownInFull ? (
       <LongList
         items={ordered}
-        ListHeaderComponent={isCramped ? orders : null}
+        ListHeaderComponent={isCramped ? <View style={styles.orders}>{orders}</View> : null}
         // Recycled rows would keep their old order for the keyboard and screen readers.
         key={order + query}
         headingOf={headingOf}
@@ -101,4 +101,7 @@ export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: space.sm, paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  head: { gap: space.sm, paddingHorizontal: space.lg },
+  orders: { paddingTop: space.sm },
+});

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectNotesIn } from '../../store/selectors/projects';
@@ -25,12 +26,14 @@ export function NoteList({ projectId }: NotesProps) {
     return <LongList items={notes} renderRow={(note) => <NoteRow note={note} />} />;
   if (!hasData) return <Skeleton />;
   return (
-    <EmptyState
-      icon={StickyNote}
-      color="warning"
-      title={t('projects.noNotes.title')}
-      message={t(projectId ? 'projects.noNotes.inProject' : 'projects.noNotes.unfiled')}
-    />
+    <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+      <EmptyState
+        icon={StickyNote}
+        color="warning"
+        title={t('projects.noNotes.title')}
+        message={t(projectId ? 'projects.noNotes.inProject' : 'projects.noNotes.unfiled')}
+      />
+    </ScrollView>
   );
 }
 
@@ -41,3 +44,5 @@ export function NewNoteButton({ projectId }: NotesProps) {
   const begin = () => navigation.navigate('Note', { id: newId(), newIn: projectId ?? 'unfiled' });
   return <Button icon={Plus} label={t('projects.note.new')} onPress={begin} />;
 }
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

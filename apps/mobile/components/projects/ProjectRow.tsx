@@ -5,6 +5,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
 import { useColors } from '../../hooks/useTheme';
@@ -21,6 +22,7 @@ import { dotted } from '../search/RecordRow';
 export function ProjectRow({ project: { id, name, status } }: { project: Project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCramped } = useLayout();
   const hasHistory = useHistory();
   const open = useAppSelector((state) => selectOpenTasksIn(state, id).length);
   const done = useAppSelector((state) => selectDoneTasksIn(state, id).length);
@@ -42,7 +44,7 @@ export function ProjectRow({ project: { id, name, status } }: { project: Project
       onPress={() => navigation.navigate('Project', { id })}
       style={styles.row}
     >
-      <IconBadge icon={status === 'CLOSED' ? FolderCheck : Folder} color={color} />
+      {!isCramped && <IconBadge icon={status === 'CLOSED' ? FolderCheck : Folder} color={color} />}
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={2}>
           {name}

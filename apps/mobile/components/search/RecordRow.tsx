@@ -2,6 +2,7 @@ import type { Terms } from '@fourmost/core/search';
 import { size, space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { MarkedText } from './MarkedText';
@@ -19,10 +20,11 @@ interface RecordRowProps {
 
 /** A row that opens a record. Its lines are cut short, however long the user's text is. */
 export function RecordRow({ leading, title, detail, caption, terms, onPress }: RecordRowProps) {
+  const { isCramped } = useLayout();
   const label = [title, detail, caption].filter(Boolean).join(', ');
   return (
     <Touchable role="link" label={label} onPress={onPress} style={styles.row}>
-      {leading}
+      {!isCramped && leading}
       <View style={styles.texts}>
         <MarkedText variant="bodyMedium" numberOfLines={2} terms={terms}>
           {title}

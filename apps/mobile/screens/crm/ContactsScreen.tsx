@@ -30,10 +30,10 @@ export default function ContactsScreen() {
     <ProGate feature="crm" title={t('common.tabs.crm')}>
       <Screen
         title={t('common.tabs.crm')}
-        scrolls={false}
+        scrolls={!hasAny}
         footer={<Button icon={Plus} label={t('crm.add')} onPress={add} />}
       >
-        <View style={styles.banner}>
+        <View style={hasAny && styles.banner}>
           <LapsedBanner />
         </View>
         {hasAny && <ContactList contacts={contacts} />}

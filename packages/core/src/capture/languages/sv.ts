@@ -32,7 +32,7 @@ export const sv: Language = {
   ],
   and: 'och',
   // What is moved "till fredag" is not due then.
-  by: 'senast( på)?|på|(?<!flytta .*)tills?( på)?|före|innan|deadline:?|från och med|{afterRepeat}från',
+  by: 'senast( på)?|på|tills?(?<!flytta.*)( på)?|före|innan|deadline:?|från och med|{afterRepeat}från',
   notAfter:
     'förra|från|sedan|om|för|till|av|efter|inte|eller|varje|första|sista|svarta|daterad|' +
     'version|kapitel|^planera',
