@@ -1,14 +1,12 @@
-import { space } from '@fourmost/theme';
 import Archive from 'lucide-react-native/icons/archive';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOpenTasks } from '../../store/selectors/records';
 import { RowCard } from '../common/Card';
-import { Chip } from '../common/Chip';
+import { Chip, ChipRow } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { LongList } from '../common/LongList';
@@ -16,7 +14,7 @@ import { QUADRANT_ICONS } from '../common/quadrantIcons';
 import { Sheet } from '../common/Sheet';
 
 interface StartersProps {
-  /** One line of chips, under a conversation that has begun. */
+  /** Chips, under a conversation that has begun. */
   isCompact?: boolean;
   onAsk(question: string): void;
 }
@@ -41,16 +39,11 @@ export function Starters({ isCompact, onAsk }: StartersProps) {
   return (
     <>
       {isCompact ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.line}
-        >
+        <ChipRow>
           {starters.map((starter) => (
             <Chip key={starter.label} {...starter} />
           ))}
-        </ScrollView>
+        </ChipRow>
       ) : (
         <RowCard>
           {starters.map(({ label, ...starter }) => (
@@ -80,5 +73,3 @@ export function Starters({ isCompact, onAsk }: StartersProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ line: { gap: space.sm } });

@@ -1,4 +1,4 @@
-import { anyOf, pattern, WORD_END, WORD_START } from './patterns';
+import { anyOf, pattern, WORD_START } from './patterns';
 
 /** For a shape that a part of a phone number could have too: no other digits may stand beside it. */
 const alone = (shape: RegExp) =>
@@ -23,11 +23,12 @@ const DATE_OR_TIME = anyOf(
   pattern`(?<=${WORD_START}(?:at|klo|kl\.?|um|las) )${CLOCK}`,
   /[0-2]?\d(?::[0-5]\d){1,2}/,
 );
-const SHORT_DATE = anyOf(
+const SHORT_DATE_OR_TIME = anyOf(
   pattern`${DAY}[./]${DAY}[./]\d\d`,
   pattern`${DAY}-${DAY}-${YEAR}`,
-  pattern`(?:${DAY}[/ ])?${YEAR}(?:/${YEAR})?`,
+  pattern`(?:${DAY}[./ ])?${YEAR}(?:/${YEAR})?`,
   pattern`${DAY}[./]${MONTH}`,
+  pattern`${CLOCK}${TO}[0-2]?\d`,
   /20[23]\d(?:0\d|1[0-2])[0-3]\d/,
 );
 
@@ -37,8 +38,9 @@ const CURRENCY = pattern`[€$£]|(?<!\p{L})${CURRENCY_WORD}(?!\p{L})`;
 const FIGURE = /(?![6-9](?:[\s.]?\d){8})[1-9](?:\d{0,2}(?:[\s.,]\d{3}){1,3}|\d{0,8})(?:[.,]\d\d)?/;
 const FIGURES = pattern`(?:${FIGURE}(?<=0)${TO})?${FIGURE}`;
 const AMOUNT = anyOf(
-  pattern`(?<![\d+]|[\d)][\-./\s])${FIGURES}(?:\s?(?:${CURRENCY}|e(?![\p{L}\-]))|[:,]-)(?!\d)`,
+  pattern`(?<![\d+]|[\d)][\-./\s])${FIGURES}(?:\s?(?:${CURRENCY}|(?<=000\s?)e(?![\p{L}\-]))|[:,]-)(?!\d)`,
   pattern`(?<!\d\s?)${CURRENCY}\s?${FIGURES}(?![\-./\s]?\d)`,
+  pattern`[€$£][1-9]\d{0,3}(?= \(?\d(?:[\-./) ]{0,3}\d){6})`,
   alone(/[1-9]\d?[\s.]\d{3}[\s.]000/),
 );
 
@@ -60,6 +62,6 @@ const REFERENCE = anyOf(
 export const OTHER_FIGURE = pattern`(${anyOf(
   unbroken(orRange(DATE_OR_TIME)),
   AMOUNT,
-  alone(pattern`${orRange(SHORT_DATE)}(?: ${orRange(CLOCK)})?`),
+  alone(pattern`${orRange(SHORT_DATE_OR_TIME)}(?: ${orRange(CLOCK)})?`),
   pattern`${WORD_START}${REFERENCE}`,
 )})`;

@@ -83,6 +83,8 @@ test.each([
   'Jan 15 2027 9.00-10.30',
   '01/2027–03/2027',
   '20270115',
+  '05.2027',
+  '08.00-16',
   '2027-01-15T14:30:00+02:00',
   '1500-2000 €',
   '10 000–15 000 kr',
@@ -112,6 +114,8 @@ test.each([
   ['040 123 456 €', '[phone 1] €'],
   ['500 € 612 345 678', '500 € [phone 1]'],
   ['612 345 678 €20', '[phone 1] €20'],
+  ['$50 415 555 0134', '$50 [phone 1]'],
+  ['4567890 e informa', '[phone 1] e informa'],
   ['5550134 $50', '[phone 1] $50'],
   ['klo 14.30 040 123 4567', 'klo 14.30 [phone 1]'],
   ['040 123 4567, 050 765 4321', '[phone 1], [phone 2]'],
@@ -138,7 +142,16 @@ test.each([
   '9#.###.##.##',
 ])('a number shaped %s is masked whatever its digits', (shape) => {
   const digits = fc.infiniteStream(fc.constantFrom(...'00112239'));
-  const around = fc.constantFrom('', 'invoice', '15.1.2027', '14:30', '50 €', 'kr', 'e-post');
+  const around = fc.constantFrom(
+    '',
+    'invoice',
+    '15.1.2027',
+    '14:30',
+    '50 €',
+    '$50',
+    'kr',
+    'e-post',
+  );
   fc.assert(
     fc.property(digits, around, around, (stream, before, after) => {
       const number = shape.replace(/#/g, () => stream.next().value);
