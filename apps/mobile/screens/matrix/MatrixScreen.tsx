@@ -24,12 +24,14 @@ export default function MatrixScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
-  const { isWide } = useLayout();
+  const { isWide, isCramped } = useLayout();
   const isEmpty = useAppSelector(
     ({ sync, records }) =>
       sync.hasData && QUADRANTS.every((quadrant) => records.open[quadrant].length === 0),
   );
   useWelcome(isEmpty);
+  // With large text the empty state's own button would be out of sight.
+  const addsAtFoot = !isEmpty || isCramped;
   const add = { icon: Plus, label: t('tasks.add'), onPress: () => navigation.navigate('NewTask') };
 
   return (
@@ -47,7 +49,7 @@ export default function MatrixScreen() {
               icon={LayoutGrid}
               title={t('matrix.empty.title')}
               message={t('matrix.empty.message')}
-              action={add}
+              action={addsAtFoot ? undefined : add}
             />
           </ScrollView>
         ) : (
@@ -58,7 +60,7 @@ export default function MatrixScreen() {
         )}
         <View style={styles.capture}>
           {isWide && <View style={styles.fill}>{Platform.OS === 'web' && <ShortcutHints />}</View>}
-          {!isEmpty && <Button {...add} style={isWide ? styles.wideAdd : styles.fill} />}
+          {addsAtFoot && <Button {...add} style={isWide ? styles.wideAdd : styles.fill} />}
           <VoiceButton />
         </View>
       </View>
