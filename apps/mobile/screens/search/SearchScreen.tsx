@@ -1,5 +1,5 @@
 import { space } from '@fourmost/theme';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/common/Screen';
@@ -11,6 +11,9 @@ import { useTerms } from '../../hooks/useMatches';
 function Finder() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const terms = useTerms(query);
+  // The field shows before the records are made ready to search.
+  const isSettled = useDeferredValue(true, false);
   return (
     <>
       <View style={styles.head}>
@@ -21,7 +24,7 @@ function Finder() {
           onChangeText={setQuery}
         />
       </View>
-      <SearchResults terms={useTerms(query)} />
+      {isSettled && <SearchResults terms={terms} />}
     </>
   );
 }
