@@ -1,5 +1,5 @@
-import { CommonActions } from '@react-navigation/native';
-import { useState, type ComponentType } from 'react';
+import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useEffect, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { useLayout } from '../hooks/useLayout';
@@ -28,8 +28,17 @@ function StackLayout(props: StackLayoutProps) {
   });
 
   const [showsPanes, setShowsPanes] = useState(isWide);
-  // Changing over mounts every screen anew, so it waits until no form can be open.
-  if (showsPanes !== isWide && state.routes.length === 1) setShowsPanes(isWide);
+  const [keptTab, keepTab] = useState<string>();
+  const [home, ...above] = state.routes;
+  // Changing over mounts every screen anew, so it waits until no form can be open, and then
+  // returns to the tab that was showing.
+  if (showsPanes !== isWide && home && above.length === 0) {
+    setShowsPanes(isWide);
+    keepTab(getFocusedRouteNameFromRoute(home));
+  }
+  useEffect(() => {
+    if (keptTab) navigation.dispatch(CommonActions.navigate('Tabs', { screen: keptTab }));
+  }, [keptTab, navigation, showsPanes]);
   return showsPanes ? <Panes {...props} /> : props.children;
 }
 

@@ -1,10 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  getFocusedRouteNameFromRoute,
-  useNavigationState,
-  useRoute,
-} from '@react-navigation/native';
-import { use, useState, type ComponentType, type ReactNode } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { use, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlacementContext } from '../hooks/usePlacement';
 import { covered } from './covered';
@@ -21,13 +17,10 @@ function Scene({ name, children }: { name: TabName; children: ReactNode }) {
 }
 
 export function TabNavigator() {
-  // A window that changes between narrow and wide mounts the tabs anew.
-  const [firstTab] = useState(getFocusedRouteNameFromRoute(useRoute()) as TabName | undefined);
   const hasRail = use(PlacementContext) === 'pane';
   return (
     <PlacementContext value={hasRail ? 'railTab' : 'tab'}>
       <Tabs.Navigator
-        initialRouteName={firstTab}
         backBehavior="history"
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
         screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
