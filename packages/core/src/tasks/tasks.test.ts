@@ -10,19 +10,10 @@ import {
   nextOccurrence,
   redirectedToLater,
   reopening,
+  repeatEvery,
 } from '.';
 
 const TODAY = '2027-01-07';
-
-const every = (unit: RepeatRule['unit'], rest: Partial<RepeatRule> = {}): RepeatRule => ({
-  unit,
-  interval: 1,
-  weekdays: [],
-  monthDay: null,
-  from: 'due',
-  waitInLater: false,
-  ...rest,
-});
 
 const task = (id: string, quadrant: Quadrant, rest: Partial<Task> = {}) =>
   ({
@@ -48,37 +39,37 @@ describe('repeats', () => {
   test.each([
     [
       'monthly from 31 January',
-      every('month'),
+      repeatEvery('month'),
       '2027-01-31',
       ['2027-02-28', '2027-03-31', '2027-04-30'],
     ],
     [
       'daily over the change to summer time',
-      every('day'),
+      repeatEvery('day'),
       '2027-03-27',
       ['2027-03-28', '2027-03-29'],
     ],
     [
       'on weekdays',
-      every('week', { weekdays: [1, 2, 3, 4, 5] }),
+      repeatEvery('week', { weekdays: [1, 2, 3, 4, 5] }),
       TODAY,
       ['2027-01-08', '2027-01-11'],
     ],
     [
       'every other week on two days',
-      every('week', { interval: 2, weekdays: [1, 4] }),
+      repeatEvery('week', { interval: 2, weekdays: [1, 4] }),
       TODAY,
       ['2027-01-18', '2027-01-21', '2027-02-01'],
     ],
     [
       'yearly from a leap day',
-      every('year', { interval: 2 }),
+      repeatEvery('year', { interval: 2 }),
       '2028-02-29',
       ['2030-02-28', '2032-02-29'],
     ],
     [
       'monthly after the date was moved',
-      every('month', { monthDay: 31 }),
+      repeatEvery('month', { monthDay: 31 }),
       '2027-02-15',
       ['2027-03-15'],
     ],
@@ -88,20 +79,20 @@ describe('repeats', () => {
 
   test('every Monday, due 11 January and completed on the 27th, is next on 1 February', () => {
     expect(
-      nextOccurrence(every('week', { weekdays: [1] }), '2027-01-11', '2027-01-27').dueDate,
+      nextOccurrence(repeatEvery('week', { weekdays: [1] }), '2027-01-11', '2027-01-27').dueDate,
     ).toBe('2027-02-01');
   });
 
   test('completing early moves on from the due date, unless it counts from completion', () => {
-    expect(nextOccurrence(every('week'), '2027-01-11', TODAY).dueDate).toBe('2027-01-18');
-    expect(nextOccurrence(every('week', { from: 'completion' }), '2027-01-11', TODAY).dueDate).toBe(
-      '2027-01-14',
-    );
+    expect(nextOccurrence(repeatEvery('week'), '2027-01-11', TODAY).dueDate).toBe('2027-01-18');
+    expect(
+      nextOccurrence(repeatEvery('week', { from: 'completion' }), '2027-01-11', TODAY).dueDate,
+    ).toBe('2027-01-14');
   });
 
   test('a new repeat starts today or on its nearest weekday', () => {
-    expect(firstOccurrence(every('week', { weekdays: [4] }), TODAY)).toBe(TODAY);
-    expect(firstOccurrence(every('week', { interval: 3, weekdays: [2] }), TODAY)).toBe(
+    expect(firstOccurrence(repeatEvery('week', { weekdays: [4] }), TODAY)).toBe(TODAY);
+    expect(firstOccurrence(repeatEvery('week', { interval: 3, weekdays: [2] }), TODAY)).toBe(
       '2027-01-12',
     );
   });
@@ -109,12 +100,12 @@ describe('repeats', () => {
   test('the next one keeps its quadrant, or waits for it in Later', () => {
     const nextOf = (repeat: RepeatRule) =>
       completing(task('VAT', 'PLAN', { repeat }), [], TODAY).intents[1].fields;
-    expect(nextOf(every('month'))).toMatchObject({
+    expect(nextOf(repeatEvery('month'))).toMatchObject({
       important: true,
       urgent: false,
       waitingFor: null,
     });
-    expect(nextOf(every('month', { waitInLater: true }))).toMatchObject({
+    expect(nextOf(repeatEvery('month', { waitInLater: true }))).toMatchObject({
       important: false,
       waitingFor: 'PLAN',
     });
@@ -137,7 +128,7 @@ describe('the waiting list', () => {
       task('VAT', 'LATER', {
         waitingFor: 'PLAN',
         dueDate: '2027-01-15',
-        repeat: every('month', { waitInLater: true }),
+        repeat: repeatEvery('month', { waitInLater: true }),
       }),
     ];
     expect(nextInLine(later, () => true, TODAY)).toBeUndefined();
