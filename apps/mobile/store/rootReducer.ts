@@ -5,7 +5,10 @@ import { recordsReducer } from './slices/recordsSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
 
-/** A feature that loads on demand adds its slice here, and injects it into `rootReducer`. */
+/**
+ * A feature that loads on demand adds its slice here, and injects it into `rootReducer`.
+ * @public
+ */
 export interface LazySlices {}
 
 export const rootReducer = combineSlices(deviceSlice, preferencesSlice, sessionSlice, syncSlice, {

@@ -8,7 +8,7 @@ export * from './matrix/order';
 export * from './matrix/quadrants';
 export * from './schemas/entities';
 export * as field from './schemas/fields';
-export { NAME_MAX, NOTES_MAX, TITLE_MAX } from './schemas/fields';
+export { NAME_MAX, NOTES_MAX } from './schemas/fields';
 export * from './schemas/fitTitle';
 export * from './schemas/problems';
 export * from './schemas/records';

@@ -4,7 +4,7 @@ import { userFields, type User } from '../schemas/user';
 
 export const CODE_LENGTH = 8;
 export const CODE_MINUTES = 15;
-export const PASSWORD_MIN = 8;
+const PASSWORD_MIN = 8;
 /** bcrypt silently ignores whatever follows. */
 const PASSWORD_MAX_BYTES = 72;
 /** Room for any password in decomposed form. Normalising far longer text can take minutes. */

@@ -16,8 +16,7 @@ export interface Cursor extends Head {
 /** Follows the clock, so that a database restored from a backup reuses no version. */
 export const nextVersion = (last: number, now: number) => Math.max(last + 1, now);
 
-export const formatCursor = ({ position, version, token }: Cursor) =>
-  `${position}.${version}.${token}`;
+const formatCursor = ({ position, version, token }: Cursor) => `${position}.${version}.${token}`;
 
 export function parseCursor(text: string): Cursor {
   const parts = /^(\d{1,15})\.(\d{1,15})\.(\d{1,15})$/.exec(text);
