@@ -1,4 +1,5 @@
-import { QUADRANTS, addDays, mondayOf, type Quadrant, type RepeatRule } from '@fourmost/core';
+import { QUADRANTS, addDays, mondayOf, type Quadrant } from '@fourmost/core';
+import { repeatEvery } from '@fourmost/core/tasks';
 import { sampleTask, type SampleTask } from './sampleTask';
 import { daysAgo, inDays, type Seed } from './seed';
 
@@ -40,16 +41,6 @@ const IDEAS = [
   'Visit the print shop in Turku',
 ];
 
-const every = (unit: RepeatRule['unit'], rule: Partial<RepeatRule>): RepeatRule => ({
-  unit,
-  interval: 1,
-  weekdays: [],
-  monthDay: null,
-  from: 'due',
-  waitInLater: false,
-  ...rule,
-});
-
 const nextMonday = () => addDays(mondayOf(inDays(0)), 7);
 
 const openTasks = (): Record<Quadrant, SampleTask[]> => ({
@@ -66,7 +57,7 @@ const openTasks = (): Record<Quadrant, SampleTask[]> => ({
       title: 'File VAT return',
       age: 3,
       dueDate: inDays(0),
-      repeat: every('month', { monthDay: new Date().getDate() }),
+      repeat: repeatEvery('month', { monthDay: new Date().getDate() }),
       project: 'Running the studio',
     },
     {
@@ -121,7 +112,7 @@ const openTasks = (): Record<Quadrant, SampleTask[]> => ({
       age: 1 + index * 3,
       repeat:
         title === 'Tidy the shared drive'
-          ? every('week', { interval: 4, from: 'completion' })
+          ? repeatEvery('week', { interval: 4, from: 'completion' })
           : null,
     })),
   ],

@@ -8,7 +8,10 @@ interface Answer {
 }
 
 /** Presses `control`, and answers the consent page in the window that it opens. */
-export async function consentFrom(control: Locator, { email, press = 'Allow', untick }: Answer = {}) {
+export async function consentFrom(
+  control: Locator,
+  { email, press = 'Allow', untick }: Answer = {},
+) {
   const [popup] = await Promise.all([control.page().waitForEvent('popup'), control.click()]);
   if (email) await popup.getByLabel('Account').fill(email);
   if (untick) await popup.getByLabel(untick).uncheck();

@@ -99,9 +99,16 @@ describe.each(MAIL_PROVIDERS)('a %s account', (provider) => {
   test('keeps its items under a rate limit, and waits as long as it was told', async () => {
     const { mailboxes, remote, shown } = await deviceWith(provider);
     const { mail, events, fetchedAt } = shown(provider);
-    remote(provider).intercept = (_, response) => void response.set('Retry-After', '120').sendStatus(429);
+    remote(provider).intercept = (_, response) =>
+      void response.set('Retry-After', '120').sendStatus(429);
     await mailboxes.refresh();
-    expect(shown(provider)).toMatchObject({ state: 'CONNECTED', problem: 'busy', mail, events, fetchedAt });
+    expect(shown(provider)).toMatchObject({
+      state: 'CONNECTED',
+      problem: 'busy',
+      mail,
+      events,
+      fetchedAt,
+    });
 
     Object.assign(remote(provider), { intercept: undefined, calls: [] });
     await mailboxes.refresh();

@@ -99,6 +99,8 @@ test('each user has a rate limit of their own', async () => {
   const [eager, calm] = [await relayUser(server), await relayUser(server)];
   const grant = { provider: 'MICROSOFT', refreshToken: 'any' } as const;
   await Promise.all(Array.from({ length: 120 }, () => eager.relay.revoke(grant)));
-  await expect(eager.relay.revoke(grant)).rejects.toMatchObject({ error: { code: 'RATE_LIMITED' } });
+  await expect(eager.relay.revoke(grant)).rejects.toMatchObject({
+    error: { code: 'RATE_LIMITED' },
+  });
   expect(await calm.relay.revoke(grant)).toBe(false);
 });

@@ -114,7 +114,12 @@ describe.each(MAIL_PROVIDERS)('reading %s', (provider) => {
     const rows = await Promise.all(tables.map((table) => server.db(table)));
     const kept = JSON.stringify([server.logs, rows]);
     expect(kept).toContain('/api/mailbox/mail');
-    for (const secret of [grant.accessToken, grant.refreshToken, address, mailbox.mails[0].subject]) {
+    for (const secret of [
+      grant.accessToken,
+      grant.refreshToken,
+      address,
+      mailbox.mails[0].subject,
+    ]) {
       expect(kept).not.toContain(secret);
     }
   });
@@ -158,7 +163,9 @@ test('a next link that leaves Graph is not followed', async () => {
   const elsewhere = await startMailProvider();
   const page = { value: [], '@odata.nextLink': `${elsewhere.origins.graph}/v1.0/me` };
   mailbox.intercept = (_, response) => void response.json(page);
-  await expect(listMail().finally(elsewhere.close)).rejects.toMatchObject(refusedFor('unavailable'));
+  await expect(listMail().finally(elsewhere.close)).rejects.toMatchObject(
+    refusedFor('unavailable'),
+  );
   expect(elsewhere.MICROSOFT.of(address).calls).toEqual([]);
 });
 

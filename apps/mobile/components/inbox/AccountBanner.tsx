@@ -31,6 +31,7 @@ export function AccountBanner({ provider, accountEmail, scopes, state, problem }
     if (MENDED_BY_RECONNECTING.includes(problem)) return reconnecting(message);
     return <Banner icon={TriangleAlert} color="warning" message={message} />;
   }
-  if (unticked && state === 'CONNECTED') return reconnecting(t(`inbox.unticked.${unticked}`, names));
+  if (unticked && state === 'CONNECTED')
+    return reconnecting(t(`inbox.unticked.${unticked}`, names));
   return null;
 }

@@ -53,7 +53,12 @@ export function WeekStrip({ chosen, events, onChoose }: WeekStripProps) {
 
 const useStyles = themedStyles((colors) => ({
   // It reaches into the page's margins, so that seven thumbs fit across the narrowest phone.
-  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', marginHorizontal: -10 },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginHorizontal: -10,
+  },
   day: {
     minWidth: size.touch,
     alignItems: 'center',

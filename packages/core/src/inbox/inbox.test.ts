@@ -24,7 +24,10 @@ const daysWith = (event: any) => weekOf(today).filter((day) => eventsOn(merged(e
 
 test('mail from all accounts is one list, newest first', () => {
   const list = mergeMail([
-    { ...GOOGLE, mail: [mail('3', '2027-01-07T09:00:00.000Z'), mail('1', '2027-01-05T09:00:00.000Z')] },
+    {
+      ...GOOGLE,
+      mail: [mail('3', '2027-01-07T09:00:00.000Z'), mail('1', '2027-01-05T09:00:00.000Z')],
+    },
     { ...MICROSOFT, mail: [mail('2', '2027-01-06T09:00:00.000Z')] },
   ]);
   expect(list.map(({ subject }) => subject)).toEqual(['3', '2', '1']);
@@ -50,14 +53,27 @@ test.each([
 });
 
 test('next week’s events follow once this week has no more', () => {
-  const events = merged(allDay('Sun', '10', '11'), allDay('Mon', '11', '12'), allDay('Far', '18', '19'));
-  expect(eventsAfter(events, today)).toMatchObject({ week: 'thisWeek', events: [{ title: 'Sun' }] });
-  expect(eventsAfter(events, '2027-01-10')).toMatchObject({ week: 'nextWeek', events: [{ title: 'Mon' }] });
+  const events = merged(
+    allDay('Sun', '10', '11'),
+    allDay('Mon', '11', '12'),
+    allDay('Far', '18', '19'),
+  );
+  expect(eventsAfter(events, today)).toMatchObject({
+    week: 'thisWeek',
+    events: [{ title: 'Sun' }],
+  });
+  expect(eventsAfter(events, '2027-01-10')).toMatchObject({
+    week: 'nextWeek',
+    events: [{ title: 'Mon' }],
+  });
 });
 
 describe('making a task', () => {
   const [item] = mergeMail([{ ...GOOGLE, mail: [mail('Offer')] }]);
-  const contacts = [{ id: 'none', email: null }, { id: 'lena', email: 'lena@x.example' }];
+  const contacts = [
+    { id: 'none', email: null },
+    { id: 'lena', email: 'lena@x.example' },
+  ];
   const surroundings = { name: 'Offer', today, contacts };
 
   test('a mail gives the title, the source and the sender’s contact', () => {
@@ -81,11 +97,20 @@ describe('making a task', () => {
   });
 
   test('the task is found again after its event moves, and from a phone’s own calendar', () => {
-    const [made, moved] = merged(allDay('Fair', '08', '09', EVENT_PAGE), allDay('Fair', '09', '10', EVENT_PAGE));
+    const [made, moved] = merged(
+      allDay('Fair', '08', '09', EVENT_PAGE),
+      allDay('Fair', '09', '10', EVENT_PAGE),
+    );
     const [onPhone, sameDay] = merged(allDay('Fair', '08', '09'), allDay('Other', '08', '09'));
     const task = { sourceRef: sourceRefOf(made) };
     const find = taskFinder([{ sourceRef: null }, task]);
-    expect([made, moved, onPhone, sameDay, item].map(find)).toEqual([task, task, task, undefined, undefined]);
+    expect([made, moved, onPhone, sameDay, item].map(find)).toEqual([
+      task,
+      task,
+      task,
+      undefined,
+      undefined,
+    ]);
     expect(taskFinder([{ sourceRef: sourceRefOf(onPhone) }])(sameDay)).toBeUndefined();
   });
 

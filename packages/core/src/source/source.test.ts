@@ -26,6 +26,9 @@ test.each([
   expect(parseSource(`event:id:${url}`)).toBeNull();
 });
 
-test.each([null, '', 'activity:1', 'https://mail.google.com/mail/'])('%j is no mail or event', (ref) => {
-  expect(parseSource(ref)).toBeNull();
-});
+test.each([null, '', 'activity:1', 'https://mail.google.com/mail/'])(
+  '%j is no mail or event',
+  (ref) => {
+    expect(parseSource(ref)).toBeNull();
+  },
+);
