@@ -1,5 +1,6 @@
 import { problemsOf, Refusal, type ErrorCode, type Problems } from '@fourmost/core';
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { failureText, problemText } from '../locales/errorText';
@@ -51,9 +52,18 @@ export function useForm<Values extends FormikValues, Schema extends z.ZodType>({
     },
   });
 
+  const { setValues, submitForm, isValid } = formik;
+  const isUnderWay = useRef(false);
+
+  function submit() {
+    if (isUnderWay.current) return;
+    isUnderWay.current = true;
+    void submitForm().finally(() => (isUnderWay.current = false));
+  }
+
   /** Checks again only while an error shows, so that it goes as soon as it is mended. */
   const set = (changes: Partial<Values>) =>
-    void formik.setValues((values) => ({ ...values, ...changes }), !formik.isValid);
+    void setValues((values) => ({ ...values, ...changes }), !isValid);
 
   return {
     values: formik.values,
@@ -63,7 +73,7 @@ export function useForm<Values extends FormikValues, Schema extends z.ZodType>({
     dirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     set,
-    submit: () => void (formik.isSubmitting || formik.submitForm()),
+    submit,
     /** The props of the `TextField` for `name`. */
     text: (name: keyof Values & string) => ({
       value: String(formik.values[name] ?? ''),

@@ -10,6 +10,5 @@ export const covered: ViewStyle = {
   ...StyleSheet.absoluteFill,
   opacity: 0,
   pointerEvents: 'none',
-  // The second spares the browser restyling the whole screen at each covering and uncovering.
-  ...(Platform.OS === 'web' && { visibility: 'hidden', contentVisibility: 'hidden' }),
+  ...(Platform.OS === 'web' && { visibility: 'hidden' }),
 };

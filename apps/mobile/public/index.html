@@ -31,6 +31,22 @@
       #root {
         display: flex;
       }
+      [data-touchable] {
+        -webkit-user-select: none;
+        user-select: none;
+        touch-action: manipulation;
+      }
+      [data-touchable]:not([aria-disabled]) {
+        cursor: pointer;
+      }
+      @media (hover: hover) {
+        [data-touchable]:not([aria-disabled]):hover {
+          background-image: linear-gradient(#8080801a, #8080801a);
+        }
+      }
+      [data-touchable]:not([aria-disabled]):active {
+        background-image: linear-gradient(#80808040, #80808040);
+      }
       /* Drawn inside the control, where no card can clip it. A text field marks its own focus. */
       :where(:focus-visible:not(input, textarea)) {
         outline: 2px solid light-dark(#0a0a0a, #ffffff);

@@ -5,6 +5,9 @@ import { Platform, StyleSheet } from 'react-native';
 import { CardSlice } from './Card';
 import { Section } from './Section';
 
+/** In points. FlashList's default in a browser is twice this. */
+const DRAWN_AHEAD = 250;
+
 interface LongListProps<T> extends Pick<
   FlashListProps<T>,
   'ListHeaderComponent' | 'ListFooterComponent' | 'refreshControl'
@@ -47,6 +50,7 @@ export function LongList<T extends { id: string }>({
       {...list}
       ref={scroller}
       data={items}
+      drawDistance={DRAWN_AHEAD}
       renderItem={renderItem}
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"

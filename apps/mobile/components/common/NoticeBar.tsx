@@ -1,12 +1,9 @@
-import { fonts, radius, size, space } from '@fourmost/theme';
 import { useEffect } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import type { Notice } from '../../hooks/useFeedback';
 import { useLayout } from '../../hooks/useLayout';
-import { Text } from './Text';
+import { NoticeCard } from './NoticeCard';
 
-const SHOWN_MS = 6000;
 const FOOTER_HEIGHT = 64;
 const TAB_BAR_HEIGHT = 60;
 
@@ -17,7 +14,7 @@ export function NoticeBar({
   notice: (Notice & { serial: number }) | null;
   onDismiss(): void;
 }) {
-  const { isWide, isCramped } = useLayout();
+  const { isWide } = useLayout();
   useEffect(() => {
     // iOS has no live regions.
     if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message);
@@ -31,22 +28,7 @@ export function NoticeBar({
       aria-live="polite"
       style={[styles.stage, { bottom: FOOTER_HEIGHT + (isWide ? 0 : TAB_BAR_HEIGHT) }]}
     >
-      {notice && (
-        <Snackbar
-          key={notice.serial}
-          visible
-          duration={SHOWN_MS}
-          onDismiss={onDismiss}
-          action={notice.action && { ...notice.action, labelStyle: styles.action }}
-          wrapperStyle={styles.wrapper}
-          style={[styles.bar, isCramped && styles.stacked]}
-          contentStyle={isCramped && styles.stackedText}
-        >
-          <Text color="page" numberOfLines={isCramped ? 5 : 3}>
-            {notice.message}
-          </Text>
-        </Snackbar>
-      )}
+      {notice && <NoticeCard key={notice.serial} notice={notice} onDismiss={onDismiss} />}
     </KeyboardAvoidingView>
   );
 }
@@ -61,9 +43,4 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  wrapper: { position: 'relative', maxWidth: size.form },
-  bar: { marginHorizontal: space.md, borderRadius: radius.card },
-  stacked: { flexDirection: 'column' },
-  stackedText: { flex: -1 },
-  action: { fontFamily: fonts.semibold, marginVertical: space.md },
 });

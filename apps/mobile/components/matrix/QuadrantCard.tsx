@@ -123,15 +123,7 @@ const useStyles = themedStyles((colors) => ({
   // The padding keeps the keyboard's focus from resting on a row under the foot.
   list: { flex: 1, ...(Platform.OS === 'web' && { scrollPaddingBottom: size.touch }) },
   rows: { flexGrow: 1 },
-  row: {
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-    // The browser then styles and paints only the rows in sight.
-    ...(Platform.OS === 'web' && {
-      contentVisibility: 'auto',
-      containIntrinsicHeight: `auto ${size.touch}px`,
-    }),
-  },
+  row: { borderBottomWidth: 1, borderColor: colors.divider },
   meaning: { marginVertical: 'auto', padding: space.lg },
   foot: {
     position: 'absolute',

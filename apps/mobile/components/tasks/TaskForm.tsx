@@ -1,23 +1,13 @@
 import { withoutPhrases, type Phrase } from '@fourmost/core/capture';
-import { firstOccurrence } from '@fourmost/core/tasks';
-import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { useToday } from '../../hooks/useDates';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
 import { Button } from '../common/Button';
-import { RowCard } from '../common/Card';
 import { Screen } from '../common/Screen';
-import { Section } from '../common/Section';
-import { TextField } from '../common/TextField';
-import { ContactField } from '../crm/ContactField';
 import { InboxSource } from '../inbox/InboxSource';
-import { ProjectField } from '../projects/ProjectField';
+import { DetailFields } from './DetailFields';
 import { DraftOffer } from './DraftOffer';
-import { DueDateField } from './DueDateField';
 import { PriorityFields } from './PriorityFields';
-import { RepeatField } from './RepeatField';
 import { taskDraft, type TaskDraft } from './taskDraft';
 import { TitleField } from './TitleField';
 import { useKeptDraft } from './useKeptDraft';
@@ -45,27 +35,27 @@ interface TaskFormProps {
 
 export function TaskForm({ title, draftName, initialValues, onSave }: TaskFormProps) {
   const { t } = useTranslation();
-  const today = useToday();
   const form = useForm({ schema: taskDraft, initialValues, onSubmit: saveAndLeave });
+  const { values, set } = form;
   const { left, dismissLeft, forget } = useKeptDraft(draftName, form);
   const leaveSaved = useDraftGuard(form.dirty, forget);
-  const { phrases, dismiss } = useTitlePhrases(form.values.title, initialValues.title);
-  const shown = withPhrases(form.values, phrases);
+  const { phrases, dismiss } = useTitlePhrases(values.title, initialValues.title);
+  const shown = withPhrases(values, phrases);
 
   async function saveAndLeave(draft: TaskDraft): Promise<void> {
     if (
       await onSave({
         ...withPhrases(draft, phrases),
-        title: withoutPhrases(form.values.title, phrases),
+        title: withoutPhrases(values.title, phrases),
       })
     )
       leaveSaved();
   }
 
   /** What is picked by hand overrules what the title says. */
-  function pick(kind: Phrase['kind'], fields: Partial<TaskDraft>) {
-    dismiss(kind);
-    form.set(fields);
+  function pick(fields: Partial<TaskDraft>, overruled?: Phrase['kind']) {
+    if (overruled) dismiss(overruled);
+    set(fields);
   }
 
   return (
@@ -87,50 +77,23 @@ export function TaskForm({ title, draftName, initialValues, onSave }: TaskFormPr
           title={left.title}
           onRestore={() => {
             dismissLeft();
-            form.set(left.changes);
+            set(left.changes);
           }}
           onDiscard={dismissLeft}
         />
       )}
-      <InboxSource task={form.values} />
-      <PriorityFields flags={form.values} onChange={form.set} />
-      <Section title={t('tasks.details')}>
-        <RowCard>
-          <DueDateField value={shown.dueDate} onChange={(dueDate) => pick('date', { dueDate })} />
-          <RepeatField
-            value={shown.repeat}
-            onChange={(repeat) =>
-              pick('repeat', {
-                repeat,
-                dueDate: form.values.dueDate ?? (repeat && firstOccurrence(repeat, today)),
-              })
-            }
-          />
-          <ProjectField
-            value={shown.projectId}
-            onChange={(projectId) => pick('project', { projectId })}
-          />
-          <ContactField value={shown.contactId} onChange={(contactId) => form.set({ contactId })} />
-        </RowCard>
-        <TextField
-          {...form.text('delegateTo')}
-          label={t('tasks.fields.delegateTo')}
-          labelInside
-          icon={Forward}
-        />
-        <TextField
-          {...form.text('notes')}
-          label={t('tasks.fields.notes')}
-          labelInside
-          multiline
-          style={styles.notes}
-        />
-      </Section>
+      <InboxSource task={values} />
+      <PriorityFields
+        flags={{ important: values.important, urgent: values.urgent }}
+        onChange={set}
+      />
+      <DetailFields
+        shown={shown}
+        pickedDate={values.dueDate}
+        errors={form.errors}
+        // `set` stays the same from key to key, and so the fields are not drawn again.
+        onChange={phrases.length > 0 ? pick : set}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // A phone's field grows with its text by itself.
-  notes: { minHeight: 104, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
-});

@@ -1,7 +1,8 @@
 import { space } from '@fourmost/theme';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AfterFirstFrame } from '../../components/common/AfterFirstFrame';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
@@ -12,8 +13,6 @@ function Finder() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const terms = useTerms(query);
-  // The field shows before the records are made ready to search.
-  const isSettled = useDeferredValue(true, false);
   return (
     <>
       <View style={styles.head}>
@@ -24,7 +23,9 @@ function Finder() {
           onChangeText={setQuery}
         />
       </View>
-      {isSettled && <SearchResults terms={terms} />}
+      <AfterFirstFrame>
+        <SearchResults terms={terms} />
+      </AfterFirstFrame>
     </>
   );
 }

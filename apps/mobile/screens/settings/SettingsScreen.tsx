@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { AssistantSettings } from '../../components/assistant/AssistantSettings';
+import { AfterFirstFrame } from '../../components/common/AfterFirstFrame';
 import { RowCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
@@ -23,20 +24,22 @@ export default function SettingsScreen() {
       <LimitSettings />
       <AppearanceSettings />
       <AssistantSettings />
-      <InboxSettings />
-      <ReminderSettings />
-      <WidgetSettings />
-      <TransferSettings />
-      <ProSettings />
-      <AccountSettings />
-      <RowCard>
-        <ListRow
-          icon={Info}
-          title={t('about.title')}
-          onPress={() => navigation.navigate('About')}
-        />
-      </RowCard>
-      <LeaveSettings />
+      <AfterFirstFrame>
+        <InboxSettings />
+        <ReminderSettings />
+        <WidgetSettings />
+        <TransferSettings />
+        <ProSettings />
+        <AccountSettings />
+        <RowCard>
+          <ListRow
+            icon={Info}
+            title={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowCard>
+        <LeaveSettings />
+      </AfterFirstFrame>
     </Screen>
   );
 }

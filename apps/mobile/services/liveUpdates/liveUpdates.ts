@@ -5,9 +5,17 @@ export interface LiveUpdates {
   listen(token: string, onHint: (version?: number) => void): () => void;
 }
 
+/** The first screen is drawn before the socket's code is loaded. */
+const HEAD_START_MS = 400;
+
+async function loadClient() {
+  await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
+  return import('socket.io-client');
+}
+
 export const createLiveUpdates = (serverUrl: string): LiveUpdates => ({
   listen(token, onHint) {
-    const connection = import('socket.io-client').then(
+    const connection = loadClient().then(
       ({ io }) =>
         io(serverUrl, { auth: { token }, transports: ['websocket'], forceNew: true })
           .on(SYNC_HINT, onHint)

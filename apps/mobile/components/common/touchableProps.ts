@@ -1,0 +1,8 @@
+import type { ViewProps } from 'react-native';
+
+export interface TouchableProps extends ViewProps {
+  /** The accessible name. It starts with the visible text, if there is any. */
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+}
