@@ -1,5 +1,5 @@
 import { QUADRANTS } from '@fourmost/core';
-import { isDueBy } from '@fourmost/core/tasks';
+import { countDueBy } from '@fourmost/core/tasks';
 import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import BookCheck from 'lucide-react-native/icons/book-check';
@@ -19,11 +19,7 @@ import { Sheet } from '../common/Sheet';
 
 const selectDueCount = createSelector(
   [(state: RootState) => state.records.open, (state: RootState) => state.device.today],
-  (open, today) =>
-    QUADRANTS.reduce(
-      (sum, quadrant) => sum + open[quadrant].filter((task) => isDueBy(task, today)).length,
-      0,
-    ),
+  (open, today) => QUADRANTS.reduce((sum, quadrant) => sum + countDueBy(open[quadrant], today), 0),
 );
 
 export function MatrixActions() {

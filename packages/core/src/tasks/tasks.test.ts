@@ -3,6 +3,7 @@ import type { Task } from '../schemas/entities';
 import type { RepeatRule } from '../schemas/records';
 import {
   completing,
+  countDueBy,
   dueSoon,
   firstOccurrence,
   movingAll,
@@ -156,4 +157,14 @@ test('Due lists a week ahead, soonest first', () => {
     task('late', 'LATER', { dueDate: '2026-06-01' }),
   ];
   expect(dueSoon(open, TODAY).map(({ id }) => id)).toEqual(['late', 'week']);
+});
+
+test('a waiting task with no date does not hide the due tasks after it from the count', () => {
+  const later = [
+    task('waiting and due', 'LATER', { waitingFor: 'PLAN', dueDate: TODAY }),
+    task('waiting', 'LATER', { waitingFor: 'PLAN' }),
+    task('due', 'LATER', { dueDate: TODAY }),
+    task('undated', 'LATER'),
+  ];
+  expect(countDueBy(later, TODAY)).toBe(2);
 });
