@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   },
   compactBody: { marginLeft: -5, paddingVertical: space.xs + 1, paddingRight: space.xs },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
-  bodyInLine: { paddingVertical: 3 },
+  bodyInLine: { paddingVertical: 3, paddingLeft: space.sm },
   textsInLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
