@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const transforming = (...packages) => [`/node_modules/(?!(${packages.join('|')}))`];
 
 const node = {
@@ -48,4 +50,9 @@ const phone = (platform) => ({
   },
 });
 
-module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 120_000 };
+// Each worker holds PostgreSQL connections, of which a stock server has 100.
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
+};

@@ -28,12 +28,10 @@ test('phrases in a title become chips, and a dismissed one stays as words', asyn
   await page.goBack();
 
   await button(page, 'Add task').click();
-  await field(page, 'Title').fill('Why we back up every day');
+  await field(page, 'Title').fill('Back up every day');
   await button(page, 'Daily, keep as plain words').click();
   await button(page, 'Save').click();
-  await expect(
-    page.getByRole('link', { name: 'Why we back up every day', exact: true }),
-  ).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Back up every day', exact: true })).toBeVisible();
 });
 
 test('a mouse drags a task to a quadrant with room, and a full one asks', async ({

@@ -3,7 +3,7 @@ import type { Locale } from '@fourmost/core';
 import { test } from '../browser/fixtures';
 import { allScenes, play } from '../scenes/scene';
 
-const RIPPLE_MS = 400;
+const SETTLE_MS = 400;
 const THEMES = (['light', 'dark'] as const).filter(
   (theme) => theme === (process.env.THEME ?? theme),
 );
@@ -13,7 +13,7 @@ for (const scene of allScenes()) {
     await play(scene, locale as Locale, { page, server, openApp });
     for (const colorScheme of THEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(RIPPLE_MS);
+      await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({
         path: join(
           __dirname,
