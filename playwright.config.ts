@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
-import { launchOptions, PHONE } from './test/browser/chromium';
+import { launchOptions, PHONE, withMicrophone } from './test/browser/chromium';
+
+const NEEDS_MICROPHONE = /voice|every AI action/;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -11,4 +13,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'line',
   use: { launchOptions, viewport: PHONE, locale: 'en-GB', actionTimeout: 15_000 },
+  projects: [
+    { name: 'app', grepInvert: NEEDS_MICROPHONE },
+    { name: 'microphone', grep: NEEDS_MICROPHONE, use: { launchOptions: withMicrophone } },
+  ],
 });

@@ -1,26 +1,29 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-/** The headless shell is the same engine without the window, and runs the tests twice as fast. */
-const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
+function launching(names: string[]) {
   const folders = process.env.PATH?.split(delimiter) ?? [];
-  const found =
+  const executablePath =
     process.env.CHROMIUM_PATH ??
-    folders.flatMap((folder) => NAMES.map((name) => join(folder, name))).find(existsSync);
-  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return found;
+    names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: [
+      '--disable-background-networking',
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+    ],
+  };
 }
 
-export const launchOptions = {
-  executablePath: findChromium(),
-  args: [
-    '--disable-background-networking',
-    '--disable-quic',
-    '--disable-gpu',
-    '--use-fake-device-for-media-stream',
-  ],
-};
+/** The headless shell, where there is one, is the same engine and runs the tests twice as fast. */
+export const launchOptions = launching(['chromium-headless-shell', ...NAMES]);
+
+/** The shell cannot grant the microphone. */
+export const withMicrophone = launching(NAMES);
 
 export const PHONE = { width: 390, height: 844 };
