@@ -15,6 +15,10 @@ test('only the current tab can be reached, and it stays current when the window 
   ] as const) {
     await page.setViewportSize({ width, height: 800 });
     await expect(page.getByRole('tablist')).toHaveCSS('flex-direction', direction);
+    for (const name of ['Settings', 'Matrix', 'Projects']) {
+      await page.getByRole('tab', { name }).click();
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    }
     await button(page, 'New project').click();
     await button(page, 'Cancel').click();
     await expect(page).toHaveURL('/projects');

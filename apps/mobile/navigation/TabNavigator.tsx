@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
-import { use, type ComponentType, type ReactNode } from 'react';
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlacementContext } from '../hooks/usePlacement';
 import { covered } from './covered';
@@ -10,9 +9,12 @@ import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** `useNavigationState` misses a change of tab that comes from outside, as the rail's does. */
+const CurrentTab = createContext<TabName | undefined>(undefined);
+
 /** In a browser the other tabs would stay within the keyboard's reach. */
 function Scene({ name, children }: { name: TabName; children: ReactNode }) {
-  const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  const isCurrent = use(CurrentTab) === name;
   return <View style={isCurrent ? StyleSheet.absoluteFill : covered}>{children}</View>;
 }
 
@@ -23,6 +25,9 @@ export function TabNavigator() {
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        layout={({ state, children }) => (
+          <CurrentTab value={state.routes[state.index]?.name}>{children}</CurrentTab>
+        )}
         screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
         tabBar={({ state, navigation }) =>
           !hasRail && (
