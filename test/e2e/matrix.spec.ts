@@ -203,7 +203,13 @@ test.describe('in a wide window', () => {
     await expect(taskRow(page, 'Call supplier')).toBeFocused();
 
     await taskRow(page, 'Call supplier').click();
+    await field(page, 'Add a step').fill('Half typed');
     await taskRow(page, 'Renew insurance').click();
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Add a step')).toHaveValue('Half typed');
+    await taskRow(page, 'Renew insurance').click();
+    await button(page, 'Discard').click();
+    await expect(field(page, 'Add a step')).toHaveValue('');
     const id = seedId('task', 'Renew insurance');
     await expect(page).toHaveURL(`/tasks/${id}`);
     await page.goto(`/tasks/${id.toUpperCase()}`);

@@ -7,6 +7,7 @@ import { useShortcuts } from '../hooks/useShortcuts';
 import { covered, DETACHES_COVERED } from './covered';
 import { Panes, type StackLayoutProps } from './Panes';
 import type { StackParams } from './params';
+import { replacingRecords } from './replacingRecords';
 import { isOpenTo, ROUTES } from './routes';
 import { SHORTCUTS } from './shortcuts';
 import { Stack } from './Stack';
@@ -49,6 +50,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   return (
     <Stack.Navigator
       initialRouteName={home}
+      UNSTABLE_router={replacingRecords}
       layout={(props) => <StackLayout {...props} />}
       // The key makes a panel that is handed another record start afresh.
       screenLayout={({ route: { params }, navigation, children }) => (
