@@ -15,6 +15,14 @@ import { kilobytesBeforePaint, MOST_KILOBYTES_AT_START } from '../production/wei
 /** Here `server` only prepares accounts and catches mail. The browser talks to `release`. */
 const test = base.extend<{ release: Release }>({
   async release({ server }, use, { outputDir }) {
+    // An earlier test may have put the test logins in this database.
+    await server
+      .db('users')
+      .whereIn(
+        'email',
+        Object.values(TEST_LOGINS).map(({ email }) => email),
+      )
+      .delete();
     const release = await startRelease(server, outputDir);
     await use(release);
     await release.stop('SIGKILL');
