@@ -5,8 +5,8 @@ import { useLayout } from '../hooks/useLayout';
 import { PlacementContext } from '../hooks/usePlacement';
 import { themedStyles } from '../hooks/useTheme';
 import { covered } from './covered';
+import type { Stack } from './navigators';
 import { ROUTES } from './routes';
-import type { Stack } from './Stack';
 import { TabBar } from './TabBar';
 
 export type StackLayoutProps = Parameters<
@@ -15,7 +15,10 @@ export type StackLayoutProps = Parameters<
 
 const isPanel = ({ name }: { name: string }) => ROUTES[name]?.isPanel;
 
-/** The stack in a wide window: a rail, the last whole screen, and the top panel beside it. */
+/**
+ * The stack without transitions. A wide window shows a rail, the last whole screen and the top
+ * panel beside it. A narrow one shows the top screen.
+ */
 export function Panes({ state, descriptors, navigation }: StackLayoutProps) {
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -38,7 +41,7 @@ export function Panes({ state, descriptors, navigation }: StackLayoutProps) {
           style={route === main ? styles.main : route === top ? styles.panel : covered}
           aria-hidden={route !== main && route !== top}
         >
-          <PlacementContext value={isPanel(route) ? 'panel' : 'pane'}>
+          <PlacementContext value={isWide ? (isPanel(route) ? 'panel' : 'pane') : 'stacked'}>
             {descriptors[route.key]?.render()}
           </PlacementContext>
         </View>

@@ -1,21 +1,19 @@
-import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType } from 'react';
+import { CommonActions } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '../components/common/CrashGuard';
-import { useLayout } from '../hooks/useLayout';
 import { useShortcuts } from '../hooks/useShortcuts';
-import { covered, DETACHES_COVERED } from './covered';
-import { Panes, type StackLayoutProps } from './Panes';
+import { Stack } from './navigators';
+import type { StackLayoutProps } from './Panes';
 import type { StackParams } from './params';
 import { replacingRecords } from './replacingRecords';
 import { isOpenTo, ROUTES } from './routes';
 import { SHORTCUTS } from './shortcuts';
-import { Stack } from './Stack';
+import { StackScreens } from './StackScreens';
 import { TabNavigator } from './TabNavigator';
 import { usePreloading } from './usePreloading';
 
 function StackLayout(props: StackLayoutProps) {
-  const { isWide } = useLayout();
   const { state, navigation } = props;
   const offered = SHORTCUTS.filter(({ screen }) => state.routeNames.includes(screen));
   useShortcuts({
@@ -28,19 +26,7 @@ function StackLayout(props: StackLayoutProps) {
     Escape: () => state.index > 0 && navigation.goBack(),
   });
 
-  const [showsPanes, setShowsPanes] = useState(isWide);
-  const [keptTab, keepTab] = useState<string>();
-  const [home, ...above] = state.routes;
-  // Changing over mounts every screen anew, so it waits until no form can be open, and then
-  // returns to the tab that was showing.
-  if (showsPanes !== isWide && home && above.length === 0) {
-    setShowsPanes(isWide);
-    keepTab(getFocusedRouteNameFromRoute(home));
-  }
-  useEffect(() => {
-    if (keptTab) navigation.dispatch(CommonActions.navigate('Tabs', { screen: keptTab }));
-  }, [keptTab, navigation, showsPanes]);
-  return showsPanes ? <Panes {...props} /> : props.children;
+  return <StackScreens {...props} />;
 }
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
@@ -61,11 +47,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           {children}
         </CrashGuard>
       )}
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        detachPreviousScreen: DETACHES_COVERED,
-        cardStyle: [styles.card, !DETACHES_COVERED && !navigation.isFocused() && covered],
-      })}
+      screenOptions={{ headerShown: false, cardStyle: styles.card }}
     >
       {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
       {routes.map(([name, { screen }]) => (

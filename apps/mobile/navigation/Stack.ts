@@ -1,4 +1,0 @@
-import { createStackNavigator } from '@react-navigation/stack';
-import type { StackParams } from './params';
-
-export const Stack = createStackNavigator<StackParams>();

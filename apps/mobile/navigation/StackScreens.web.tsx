@@ -1,0 +1,1 @@
+export { Panes as StackScreens } from './Panes';
