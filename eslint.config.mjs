@@ -14,7 +14,7 @@ const frameworks = {
   message: 'Packages know neither React nor Express.',
 };
 const barrels = {
-  regex: '^(lucide-react-native|date-fns|date-fns/locale|@expo-google-fonts/poppins)$',
+  regex: '^(@lucide/icons|date-fns|date-fns/locale|@expo-google-fonts/poppins)$',
   allowTypeImports: true,
   message: 'Import the one icon, function or weight: the barrel adds megabytes.',
 };

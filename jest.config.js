@@ -23,7 +23,7 @@ const phone = (platform) => ({
     '<rootDir>/test/phone/nativeModules.ts',
   ],
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         configFile: './apps/mobile/babel.config.js',
@@ -42,12 +42,9 @@ const phone = (platform) => ({
     'react-redux',
     '@shopify/flash-list',
     '@bacons',
+    '@lucide',
     'uuid',
   ),
-  moduleNameMapper: {
-    '^lucide-react-native/icons/(.*)$':
-      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-  },
 });
 
 // Each worker holds PostgreSQL connections, of which a stock server has 100.

@@ -1,5 +1,5 @@
+import FilePen from '@lucide/icons/icons/file-pen';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';

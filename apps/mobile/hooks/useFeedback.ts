@@ -1,6 +1,6 @@
 import type { FullQuadrant } from '@fourmost/core';
 import type { ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { createContext, use } from 'react';
 
 export interface Notice {
@@ -9,7 +9,7 @@ export interface Notice {
 }
 
 export interface Question {
-  icon: LucideIcon;
+  icon: LucideIconData;
   /** `danger` also makes the confirming button red. */
   color?: ColorName;
   title: string;

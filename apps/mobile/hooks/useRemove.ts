@@ -1,5 +1,5 @@
 import { deleting, fitTitle } from '@fourmost/core';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
 import { useSave } from './useSave';

@@ -1,7 +1,7 @@
 import { deleting, fitTitle, type Quadrant, type Task } from '@fourmost/core';
 import { archiving, completing, moving, reopening } from '@fourmost/core/tasks';
+import Trash from '@lucide/icons/icons/trash';
 import { t } from 'i18next';
-import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import type { RootState } from '../store/rootReducer';
 import { selectRecord, selectStepsOf } from '../store/selectors/records';

@@ -1,5 +1,5 @@
+import type { LucideIconData } from '@lucide/icons';
 import type { ParseKeys } from 'i18next';
-import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
 type Screen = ComponentType<never> & { preload?(): Promise<void> };
@@ -19,6 +19,6 @@ export type Routes<Params> = Record<keyof Params, Route>;
 export interface Tab {
   path: string;
   screen: Screen;
-  icon: LucideIcon;
+  icon: LucideIconData;
   label: ParseKeys;
 }

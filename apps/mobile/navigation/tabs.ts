@@ -1,7 +1,7 @@
-import Folder from 'lucide-react-native/icons/folder';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Settings from 'lucide-react-native/icons/settings';
-import Users from 'lucide-react-native/icons/users';
+import Folder from '@lucide/icons/icons/folder';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Settings from '@lucide/icons/icons/settings';
+import Users from '@lucide/icons/icons/users';
 import { onDemand } from '../components/common/onDemand';
 import MatrixScreen from '../screens/matrix/MatrixScreen';
 import type { TabName } from './params';

@@ -1,11 +1,11 @@
 import { space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet } from 'react-native';
 import { SettingsCard } from '../common/SettingsCard';
 import { Text } from '../common/Text';
 
 interface PassageProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   color?: ColorName;
   title: string;
   text: string;

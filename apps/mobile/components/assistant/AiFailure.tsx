@@ -1,5 +1,5 @@
+import KeyRound from '@lucide/icons/icons/key-round';
 import { useNavigation } from '@react-navigation/native';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AiError } from '../../services/ai/aiClient';

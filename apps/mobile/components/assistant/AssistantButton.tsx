@@ -1,5 +1,5 @@
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useNavigation } from '@react-navigation/native';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFailedCount } from '../../store/selectors/suggestions';

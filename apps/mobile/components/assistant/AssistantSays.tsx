@@ -1,8 +1,9 @@
 import { BRAND, radius, space } from '@fourmost/theme';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { LinearGradient } from 'expo-linear-gradient';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { drawIcon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 export function AssistantSays({ text, isBusy }: { text: string; isBusy?: boolean }) {
@@ -18,7 +19,7 @@ export function AssistantSays({ text, isBusy }: { text: string; isBusy?: boolean
         {isBusy ? (
           <ActivityIndicator size={16} color={BRAND.onGradient} />
         ) : (
-          <Sparkles size={16} color={BRAND.onGradient} />
+          drawIcon(Sparkles, 16, BRAND.onGradient)
         )}
       </LinearGradient>
       <Text selectable fills color={isBusy ? 'muted' : 'text'} style={styles.text}>

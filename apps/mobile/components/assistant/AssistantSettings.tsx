@@ -1,6 +1,6 @@
+import KeyRound from '@lucide/icons/icons/key-round';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useNavigation } from '@react-navigation/native';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { PROVIDERS } from '../../services/ai/providers';
 import { ListRow } from '../common/ListRow';

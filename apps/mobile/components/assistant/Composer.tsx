@@ -1,7 +1,7 @@
 import { MESSAGE_MAX } from '@fourmost/core/assistant';
 import { radius, size, space } from '@fourmost/theme';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Square from 'lucide-react-native/icons/square';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import Square from '@lucide/icons/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';

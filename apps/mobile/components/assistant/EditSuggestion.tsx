@@ -1,6 +1,6 @@
 import type { Suggestion } from '@fourmost/core';
 import { revising } from '@fourmost/core/assistant';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSave } from '../../hooks/useSave';

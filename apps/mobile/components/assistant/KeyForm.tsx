@@ -1,4 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFeedback } from '../../hooks/useFeedback';

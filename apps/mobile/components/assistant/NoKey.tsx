@@ -1,5 +1,5 @@
+import KeyRound from '@lucide/icons/icons/key-round';
 import { useNavigation } from '@react-navigation/native';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';

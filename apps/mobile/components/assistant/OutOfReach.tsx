@@ -1,5 +1,5 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import { Banner } from '../common/Banner';

@@ -1,7 +1,7 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Cpu from 'lucide-react-native/icons/cpu';
-import PlugZap from 'lucide-react-native/icons/plug-zap';
-import Trash from 'lucide-react-native/icons/trash';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Cpu from '@lucide/icons/icons/cpu';
+import PlugZap from '@lucide/icons/icons/plug-zap';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';

@@ -1,6 +1,6 @@
 import { fitTitle, type Suggestion } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import Flag from 'lucide-react-native/icons/flag';
+import Flag from '@lucide/icons/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';

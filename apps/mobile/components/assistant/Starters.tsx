@@ -1,6 +1,6 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ListTree from 'lucide-react-native/icons/list-tree';
-import Sun from 'lucide-react-native/icons/sun';
+import Archive from '@lucide/icons/icons/archive';
+import ListTree from '@lucide/icons/icons/list-tree';
+import Sun from '@lucide/icons/icons/sun';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';

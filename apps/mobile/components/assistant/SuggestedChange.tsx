@@ -1,8 +1,8 @@
 import { ERRORS, type Day, type ErrorCode, type Suggestion } from '@fourmost/core';
-import Archive from 'lucide-react-native/icons/archive';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Check from 'lucide-react-native/icons/check';
+import Archive from '@lucide/icons/icons/archive';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
+import Calendar from '@lucide/icons/icons/calendar';
+import Check from '@lucide/icons/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

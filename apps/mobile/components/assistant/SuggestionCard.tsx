@@ -1,8 +1,8 @@
 import type { Save, Suggestion } from '@fourmost/core';
 import { isUndecided, rejecting } from '@fourmost/core/assistant';
 import { size, space } from '@fourmost/theme';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleX from '@lucide/icons/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '../../hooks/useRecords';

@@ -1,5 +1,5 @@
 import type { Save, Suggestion } from '@fourmost/core';
-import CheckCheck from 'lucide-react-native/icons/check-check';
+import CheckCheck from '@lucide/icons/icons/check-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';

@@ -1,5 +1,5 @@
 import { size, space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../common/Button';
@@ -8,7 +8,7 @@ import { Text } from '../common/Text';
 import { useIsSettled } from './useIsSettled';
 
 interface VerdictProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   color: ColorName;
   text: string;
   about?: string;

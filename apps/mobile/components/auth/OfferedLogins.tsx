@@ -1,4 +1,4 @@
-import LogIn from 'lucide-react-native/icons/log-in';
+import LogIn from '@lucide/icons/icons/log-in';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';

@@ -1,6 +1,6 @@
 import { loginRequest } from '@fourmost/core';
+import Mail from '@lucide/icons/icons/mail';
 import { useNavigation } from '@react-navigation/native';
-import Mail from 'lucide-react-native/icons/mail';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';

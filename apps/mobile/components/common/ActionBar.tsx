@@ -1,12 +1,12 @@
 import { size, space } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ActionBarProps {
-  actions: { icon: LucideIcon; label: string; onPress(): void }[];
+  actions: { icon: LucideIconData; label: string; onPress(): void }[];
   /** What they act on, for screen readers. */
   about?: string;
   disabled?: boolean;

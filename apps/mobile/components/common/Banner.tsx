@@ -1,6 +1,6 @@
 import { radius, size, space, tint, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { LucideIconData } from '@lucide/icons';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   message: string;
   color?: ColorName;
   /** Makes the whole banner a button. */

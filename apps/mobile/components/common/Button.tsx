@@ -1,5 +1,5 @@
 import { radius, size, space } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { Children, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -20,7 +20,7 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof INKS;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   /** Tells apart several buttons with one label, for screen readers: "Approve, Call supplier". */
   about?: string;
   busy?: boolean;

@@ -1,5 +1,5 @@
 import { radius, size, space, tint, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
@@ -9,8 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  icon?: LucideIcon;
-  trailingIcon?: LucideIcon;
+  icon?: LucideIconData;
+  trailingIcon?: LucideIconData;
   color?: ColorName;
   onPress?(): void;
   /** Follows the label for screen readers: what pressing does, or what it is done to. */

@@ -1,5 +1,5 @@
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
 import { hide as hideSplash } from 'expo-splash-screen';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';

@@ -1,8 +1,8 @@
 import { dateOf, dayOf } from '@fourmost/core';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Clock from '@lucide/icons/icons/clock';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
 import { Platform } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useLocale } from '../../hooks/useLanguage';

@@ -1,8 +1,8 @@
 import { addDays, mondayOf, type Day } from '@fourmost/core';
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
+import CalendarArrowUp from '@lucide/icons/icons/calendar-arrow-up';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
+import Sun from '@lucide/icons/icons/sun';
+import Sunrise from '@lucide/icons/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { RowCard } from './Card';

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { ListRow } from './ListRow';
 
 export function DeleteRow(props: { title: string; onPress(): void }) {

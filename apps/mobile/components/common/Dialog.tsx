@@ -1,5 +1,5 @@
 import { radius, space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
@@ -11,7 +11,7 @@ import { Scrim } from './Scrim';
 import { Text } from './Text';
 
 interface DialogProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   color?: ColorName;
   title: string;
   onClose(): void;

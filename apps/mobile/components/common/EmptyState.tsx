@@ -1,5 +1,5 @@
 import { space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -8,7 +8,7 @@ import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   color?: ColorName;
   title: string;
   message: string;

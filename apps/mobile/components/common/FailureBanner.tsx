@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import { Banner } from './Banner';
 
 /** A failure that belongs to no one field. Draws nothing without a message. */

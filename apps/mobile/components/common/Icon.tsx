@@ -1,18 +1,33 @@
-import type { ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import type { Color, ColorName } from '@fourmost/theme';
+import type { LucideIconData } from '@lucide/icons';
+import { createElement, memo } from 'react';
 import { useColors } from '../../hooks/useTheme';
+import { svgElement } from './svgElement';
+
+const PEN = {
+  viewBox: '0 0 24 24',
+  fill: 'none',
+  strokeWidth: 2,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+  style: { flexShrink: 0 },
+  'aria-hidden': true,
+};
+
+export const drawIcon = ({ node }: LucideIconData, size: number, stroke: Color) =>
+  createElement(
+    svgElement('svg'),
+    { ...PEN, width: size, height: size, stroke },
+    node.map(([tag, attributes]) => createElement(svgElement(tag), attributes)),
+  );
 
 interface IconProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   size?: number;
   color?: ColorName;
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export const Icon = memo(function Icon({ icon: Drawing, size = 20, color = 'muted' }: IconProps) {
-  return <Drawing size={size} color={useColors()[color]} style={styles.icon} aria-hidden />;
+export const Icon = memo(function Icon({ icon, size = 20, color = 'muted' }: IconProps) {
+  return drawIcon(icon, size, useColors()[color]);
 });
-
-const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,5 +1,5 @@
 import { radius, tint, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
@@ -23,7 +23,7 @@ export function TintedCircle({
 }
 
 interface IconBadgeProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   size?: number;
   color?: ColorName;
 }

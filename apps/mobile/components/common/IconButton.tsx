@@ -1,5 +1,5 @@
 import { radius, size, space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   label: string;
   onPress(): void;
   color?: ColorName;

@@ -1,7 +1,7 @@
 import { size, space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
@@ -15,7 +15,7 @@ interface RowProps {
   subtitle?: string | null;
   /** Shown at the end, as a setting's present value. */
   value?: string | null;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   /** Colours the icon and the title. */
   color?: ColorName;
   leading?: ReactNode;

@@ -1,7 +1,7 @@
 import { size, space } from '@fourmost/theme';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
+import X from '@lucide/icons/icons/x';
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

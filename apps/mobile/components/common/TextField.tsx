@@ -1,5 +1,5 @@
 import { fonts, radius, size, space, tint, typography } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -12,7 +12,7 @@ export interface TextFieldProps extends TextInputProps {
   labelInside?: boolean;
   error?: string;
   hint?: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   trailing?: ReactNode;
   /** The same text with parts marked. It lies behind the input, which grows with it. */
   marked?: ReactNode;

@@ -1,9 +1,9 @@
 import type { Contact } from '@fourmost/core';
 import { callLink, mailLink } from '@fourmost/core/crm';
 import { space } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
+import type { LucideIconData } from '@lucide/icons';
+import Mail from '@lucide/icons/icons/mail';
+import Phone from '@lucide/icons/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -15,7 +15,7 @@ import { Text } from '../common/Text';
 import { dotted } from '../search/RecordRow';
 import { useLastContact } from './useLastContact';
 
-function Address({ icon, children }: { icon: LucideIcon; children: string | null }) {
+function Address({ icon, children }: { icon: LucideIconData; children: string | null }) {
   return children ? (
     <View style={styles.address}>
       <Icon icon={icon} size={16} />

@@ -1,4 +1,4 @@
-import User from 'lucide-react-native/icons/user';
+import User from '@lucide/icons/icons/user';
 import { usePro } from '../../hooks/usePro';
 import { RecordField, type LinkProps } from '../search/RecordField';
 

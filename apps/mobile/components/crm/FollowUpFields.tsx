@@ -1,6 +1,6 @@
 import { addDays, fitTitle, flagsOf } from '@fourmost/core';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Calendar from '@lucide/icons/icons/calendar';
+import CornerDownRight from '@lucide/icons/icons/corner-down-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';

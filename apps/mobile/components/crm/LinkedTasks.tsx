@@ -1,7 +1,7 @@
 import type { Task } from '@fourmost/core';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Plus from '@lucide/icons/icons/plus';
 import { useNavigation } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from '../../hooks/useRecords';

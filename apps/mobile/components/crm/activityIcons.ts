@@ -1,6 +1,6 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
-import Users from 'lucide-react-native/icons/users';
+import Mail from '@lucide/icons/icons/mail';
+import Phone from '@lucide/icons/icons/phone';
+import StickyNote from '@lucide/icons/icons/sticky-note';
+import Users from '@lucide/icons/icons/users';
 
 export const ACTIVITY_ICONS = { CALL: Phone, MEETING: Users, EMAIL: Mail, NOTE: StickyNote };

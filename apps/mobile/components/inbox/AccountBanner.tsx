@@ -1,6 +1,6 @@
 import { MAILBOX_SCOPES } from '@fourmost/core/mailbox';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Unplug from 'lucide-react-native/icons/unplug';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
+import Unplug from '@lucide/icons/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import type { Connection } from '../../services/inbox/connection';
 import type { InboxProblem } from '../../services/inbox/problems';

@@ -1,5 +1,5 @@
-import Trash from 'lucide-react-native/icons/trash';
-import Unplug from 'lucide-react-native/icons/unplug';
+import Trash from '@lucide/icons/icons/trash';
+import Unplug from '@lucide/icons/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLayout } from '../../hooks/useLayout';

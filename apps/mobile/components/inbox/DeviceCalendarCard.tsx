@@ -1,5 +1,5 @@
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 import { useFocusEffect } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking } from 'react-native';

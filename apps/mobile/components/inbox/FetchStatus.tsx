@@ -1,5 +1,5 @@
 import { space } from '@fourmost/theme';
-import Inbox from 'lucide-react-native/icons/inbox';
+import Inbox from '@lucide/icons/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { usePro } from '../../hooks/usePro';

@@ -1,6 +1,6 @@
+import Inbox from '@lucide/icons/icons/inbox';
+import Link from '@lucide/icons/icons/link';
 import { useNavigation } from '@react-navigation/native';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';

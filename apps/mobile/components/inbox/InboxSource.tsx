@@ -1,8 +1,8 @@
 import type { Task } from '@fourmost/core';
 import { parseSource } from '@fourmost/core/source';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Mail from 'lucide-react-native/icons/mail';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ExternalLink from '@lucide/icons/icons/external-link';
+import Mail from '@lucide/icons/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { RowCard } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { InboxItem } from '@fourmost/core/inbox';
+import Check from '@lucide/icons/icons/check';
+import Plus from '@lucide/icons/icons/plus';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTaskOf } from '../../store/selectors/inbox';

@@ -1,4 +1,4 @@
-import Inbox from 'lucide-react-native/icons/inbox';
+import Inbox from '@lucide/icons/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../common/EmptyState';
 import { ConnectFlow } from './ConnectFlow';

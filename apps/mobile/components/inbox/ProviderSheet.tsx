@@ -1,5 +1,5 @@
 import { MAIL_PROVIDERS, type MailProvider } from '@fourmost/core/mailbox';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../common/Avatar';
 import { Banner } from '../common/Banner';

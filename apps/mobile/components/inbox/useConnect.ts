@@ -1,5 +1,5 @@
 import type { MailProvider } from '@fourmost/core/mailbox';
-import Unplug from 'lucide-react-native/icons/unplug';
+import Unplug from '@lucide/icons/icons/unplug';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';

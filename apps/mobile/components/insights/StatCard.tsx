@@ -1,12 +1,12 @@
 import { space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet } from 'react-native';
 import { Card } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
 import { Text } from '../common/Text';
 
 interface StatCardProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   color: ColorName;
   value: number;
   label: string;

@@ -1,12 +1,12 @@
 import { QUADRANTS } from '@fourmost/core';
 import { countDueBy } from '@fourmost/core/tasks';
+import BookCheck from '@lucide/icons/icons/book-check';
+import CalendarClock from '@lucide/icons/icons/calendar-clock';
+import ChartColumn from '@lucide/icons/icons/chart-column';
+import EllipsisVertical from '@lucide/icons/icons/ellipsis-vertical';
+import Search from '@lucide/icons/icons/search';
 import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
-import BookCheck from 'lucide-react-native/icons/book-check';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';

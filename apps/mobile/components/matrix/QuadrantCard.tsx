@@ -1,7 +1,7 @@
 import type { Quadrant } from '@fourmost/core';
 import { radius, size, space } from '@fourmost/theme';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, use, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';

@@ -1,9 +1,9 @@
 import { deleting, type Quadrant, type Save, type Task } from '@fourmost/core';
 import { archiving, completingAll, movingAll } from '@fourmost/core/tasks';
-import Archive from 'lucide-react-native/icons/archive';
-import Check from 'lucide-react-native/icons/check';
-import Move from 'lucide-react-native/icons/move';
-import Trash from 'lucide-react-native/icons/trash';
+import Archive from '@lucide/icons/icons/archive';
+import Check from '@lucide/icons/icons/check';
+import Move from '@lucide/icons/icons/move';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';

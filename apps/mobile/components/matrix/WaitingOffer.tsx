@@ -1,8 +1,8 @@
 import { fitTitle, LIMITED_QUADRANTS } from '@fourmost/core';
 import { nextInLine } from '@fourmost/core/tasks';
 import { space } from '@fourmost/theme';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import X from 'lucide-react-native/icons/x';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useDates';

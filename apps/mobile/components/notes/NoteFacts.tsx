@@ -1,8 +1,8 @@
 import { fitTitle } from '@fourmost/core';
 import type { NoteDraft } from '@fourmost/core/drafts';
 import { space } from '@fourmost/theme';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Folder from 'lucide-react-native/icons/folder';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Folder from '@lucide/icons/icons/folder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
+import Plus from '@lucide/icons/icons/plus';
+import StickyNote from '@lucide/icons/icons/sticky-note';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';

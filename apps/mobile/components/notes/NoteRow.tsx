@@ -1,8 +1,8 @@
 import type { Note } from '@fourmost/core';
 import { outlineOf, plainText } from '@fourmost/core/notes';
 import { snippetOf, termsNotIn, type Terms } from '@fourmost/core/search';
+import StickyNote from '@lucide/icons/icons/sticky-note';
 import { useNavigation } from '@react-navigation/native';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';

@@ -1,10 +1,10 @@
 import type { ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import Inbox from 'lucide-react-native/icons/inbox';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Mic from 'lucide-react-native/icons/mic';
-import Users from 'lucide-react-native/icons/users';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
+import Inbox from '@lucide/icons/icons/inbox';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Mic from '@lucide/icons/icons/mic';
+import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout';
 import { PRO_FEATURES, type ProFeature } from '../../navigation/routes/pro.routes';
@@ -13,7 +13,7 @@ import { Icon } from '../common/Icon';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
 
-const BADGES: Record<ProFeature, { icon: LucideIcon; color: ColorName }> = {
+const BADGES: Record<ProFeature, { icon: LucideIconData; color: ColorName }> = {
   crm: { icon: Users, color: 'primary' },
   inbox: { icon: Inbox, color: 'warning' },
   voice: { icon: Mic, color: 'danger' },

@@ -1,5 +1,5 @@
+import Lock from '@lucide/icons/icons/lock';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { usePro } from '../../hooks/usePro';
 import { Banner } from '../common/Banner';

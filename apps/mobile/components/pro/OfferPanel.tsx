@@ -1,6 +1,6 @@
 import { space } from '@fourmost/theme';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import Smartphone from '@lucide/icons/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';

@@ -1,10 +1,10 @@
 import { dayOf } from '@fourmost/core';
+import CreditCard from '@lucide/icons/icons/credit-card';
+import Crown from '@lucide/icons/icons/crown';
+import ExternalLink from '@lucide/icons/icons/external-link';
+import LockOpen from '@lucide/icons/icons/lock-open';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useNavigation } from '@react-navigation/native';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Crown from 'lucide-react-native/icons/crown';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 import { useDates } from '../../hooks/useDates';

@@ -1,7 +1,7 @@
 import { space } from '@fourmost/theme';
+import Crown from '@lucide/icons/icons/crown';
+import Lock from '@lucide/icons/icons/lock';
 import { useNavigation } from '@react-navigation/native';
-import Crown from 'lucide-react-native/icons/crown';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';

@@ -1,5 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import Clock from '@lucide/icons/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback, type Question } from '../../hooks/useFeedback';

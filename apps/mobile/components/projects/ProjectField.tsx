@@ -1,4 +1,4 @@
-import Folder from 'lucide-react-native/icons/folder';
+import Folder from '@lucide/icons/icons/folder';
 import { RecordField, type LinkProps } from '../search/RecordField';
 
 export function ProjectField(props: LinkProps) {

@@ -1,8 +1,8 @@
 import { updating, type FieldsOf, type Project } from '@fourmost/core';
-import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import FolderCheck from 'lucide-react-native/icons/folder-check';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Ellipsis from '@lucide/icons/icons/ellipsis-vertical';
+import FolderCheck from '@lucide/icons/icons/folder-check';
+import Pencil from '@lucide/icons/icons/pencil';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemove } from '../../hooks/useRemove';

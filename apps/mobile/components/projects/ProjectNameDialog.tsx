@@ -1,5 +1,5 @@
 import { projectFields } from '@fourmost/core';
-import Folder from 'lucide-react-native/icons/folder';
+import Folder from '@lucide/icons/icons/folder';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { Button, ButtonRow } from '../common/Button';

@@ -1,8 +1,8 @@
 import type { Project } from '@fourmost/core';
 import { radius, space, tint } from '@fourmost/theme';
+import Folder from '@lucide/icons/icons/folder';
+import FolderCheck from '@lucide/icons/icons/folder-check';
 import { useNavigation } from '@react-navigation/native';
-import Folder from 'lucide-react-native/icons/folder';
-import FolderCheck from 'lucide-react-native/icons/folder-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';

@@ -1,6 +1,6 @@
+import Bell from '@lucide/icons/icons/bell';
+import BellOff from '@lucide/icons/icons/bell-off';
 import { openSettings } from 'expo-linking';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

@@ -1,6 +1,6 @@
 import { BATCH_SIZE, countOlder } from '@fourmost/core/review';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useNavigation } from '@react-navigation/native';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';

@@ -1,7 +1,7 @@
 import { dayOf, daysBetween, type Task } from '@fourmost/core';
 import type { Outcome } from '@fourmost/core/review';
 import { space } from '@fourmost/theme';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleSlash from '@lucide/icons/icons/circle-slash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';

@@ -1,6 +1,6 @@
 import { REVIEW_ACTIONS, taskCountOf, type ReviewSession } from '@fourmost/core/review';
+import CircleCheckBig from '@lucide/icons/icons/circle-check-big';
 import { useNavigation } from '@react-navigation/native';
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { useTranslation } from 'react-i18next';
 import { FollowUpButton } from '../assistant/FollowUpButton';
 import { RowCard } from '../common/Card';

@@ -1,8 +1,8 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Check from 'lucide-react-native/icons/check';
-import Move from 'lucide-react-native/icons/move';
-import Pin from 'lucide-react-native/icons/pin';
+import Archive from '@lucide/icons/icons/archive';
+import Calendar from '@lucide/icons/icons/calendar';
+import Check from '@lucide/icons/icons/check';
+import Move from '@lucide/icons/icons/move';
+import Pin from '@lucide/icons/icons/pin';
 
 export const ACTION_ICONS = {
   KEEP: Pin,

@@ -1,10 +1,10 @@
 import { dayOf, perQuadrant, type Project } from '@fourmost/core';
 import { plainText } from '@fourmost/core/notes';
 import { snippetOf, termsNotIn, type Terms } from '@fourmost/core/search';
+import Archive from '@lucide/icons/icons/archive';
+import Check from '@lucide/icons/icons/check';
+import Folder from '@lucide/icons/icons/folder';
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
-import Check from 'lucide-react-native/icons/check';
-import Folder from 'lucide-react-native/icons/folder';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useRecords';
@@ -14,7 +14,7 @@ export interface LinkProps {
 
 interface RecordFieldProps extends LinkProps {
   entity: 'project' | 'contact';
-  icon: LucideIcon;
+  icon: LucideIconData;
   mayOpen?(): boolean;
 }
 

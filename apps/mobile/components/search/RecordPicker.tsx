@@ -1,7 +1,7 @@
 import { creating, type Contact, type Project } from '@fourmost/core';
 import { matchContacts, matchProjects } from '@fourmost/core/search';
 import { space } from '@fourmost/theme';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { ACCENTS, radius, size, type Accent } from '@fourmost/theme';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

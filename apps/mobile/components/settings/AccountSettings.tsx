@@ -1,9 +1,9 @@
+import AtSign from '@lucide/icons/icons/at-sign';
+import KeyRound from '@lucide/icons/icons/key-round';
+import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useNavigation } from '@react-navigation/native';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/useRecords';
 import { ListRow } from '../common/ListRow';

@@ -1,10 +1,10 @@
 import { updating } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import Languages from 'lucide-react-native/icons/languages';
-import Moon from 'lucide-react-native/icons/moon';
-import Palette from 'lucide-react-native/icons/palette';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Sun from 'lucide-react-native/icons/sun';
+import Languages from '@lucide/icons/icons/languages';
+import Moon from '@lucide/icons/icons/moon';
+import Palette from '@lucide/icons/icons/palette';
+import Smartphone from '@lucide/icons/icons/smartphone';
+import Sun from '@lucide/icons/icons/sun';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/useRecords';

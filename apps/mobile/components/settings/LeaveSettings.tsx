@@ -1,5 +1,5 @@
-import LogOut from 'lucide-react-native/icons/log-out';
-import Trash from 'lucide-react-native/icons/trash';
+import LogOut from '@lucide/icons/icons/log-out';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useGetState } from '../../hooks/useStore';

@@ -1,7 +1,7 @@
 import type { FailedSave } from '@fourmost/sync';
 import { space } from '@fourmost/theme';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Calendar from '@lucide/icons/icons/calendar';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';

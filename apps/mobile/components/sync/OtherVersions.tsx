@@ -1,6 +1,6 @@
 import { compareText, deleting, type Note } from '@fourmost/core';
+import Files from '@lucide/icons/icons/files';
 import { createSelector } from '@reduxjs/toolkit';
-import Files from 'lucide-react-native/icons/files';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';

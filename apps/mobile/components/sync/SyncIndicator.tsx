@@ -1,7 +1,7 @@
 import { space } from '@fourmost/theme';
+import CloudAlert from '@lucide/icons/icons/cloud-exclamation-point';
+import HardDrive from '@lucide/icons/icons/hard-drive';
 import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

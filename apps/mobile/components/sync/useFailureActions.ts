@@ -1,7 +1,7 @@
 import type { FullQuadrant, Save } from '@fourmost/core';
 import { redirectedToLater } from '@fourmost/core/tasks';
 import type { FailedSave } from '@fourmost/sync';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useGetState } from '../../hooks/useStore';

@@ -1,6 +1,6 @@
 import type { Phrase } from '@fourmost/core/capture';
 import { firstOccurrence } from '@fourmost/core/tasks';
-import Forward from 'lucide-react-native/icons/forward';
+import Forward from '@lucide/icons/icons/forward';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useDates';

@@ -1,6 +1,6 @@
 import { fitTitle } from '@fourmost/core';
-import FilePen from 'lucide-react-native/icons/file-pen';
-import X from 'lucide-react-native/icons/x';
+import FilePen from '@lucide/icons/icons/file-pen';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

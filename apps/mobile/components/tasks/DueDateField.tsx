@@ -1,5 +1,5 @@
 import type { Day } from '@fourmost/core';
-import Calendar from 'lucide-react-native/icons/calendar';
+import Calendar from '@lucide/icons/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';

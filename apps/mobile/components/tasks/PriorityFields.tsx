@@ -1,8 +1,8 @@
 import { quadrantOf, type Flags } from '@fourmost/core';
 import { radius, space, tint } from '@fourmost/theme';
-import Check from 'lucide-react-native/icons/check';
-import Star from 'lucide-react-native/icons/star';
-import Zap from 'lucide-react-native/icons/zap';
+import Check from '@lucide/icons/icons/check';
+import Star from '@lucide/icons/icons/star';
+import Zap from '@lucide/icons/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';

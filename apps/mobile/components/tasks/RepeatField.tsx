@@ -1,5 +1,5 @@
 import type { RepeatRule } from '@fourmost/core';
-import Repeat from 'lucide-react-native/icons/repeat';
+import Repeat from '@lucide/icons/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../common/ListRow';

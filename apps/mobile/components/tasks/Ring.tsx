@@ -1,5 +1,5 @@
 import { radius, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from '../common/Icon';
@@ -11,7 +11,7 @@ export function Ring({
   square,
 }: {
   color: ColorName;
-  mark: LucideIcon | false;
+  mark: LucideIconData | false;
   square?: boolean;
 }) {
   const ink = useColors()[color];

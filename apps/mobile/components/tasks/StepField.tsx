@@ -1,5 +1,5 @@
 import { stepFields } from '@fourmost/core';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';

@@ -1,5 +1,5 @@
 import { creating } from '@fourmost/core';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';

@@ -1,7 +1,7 @@
 import { deleting, updating, type Step } from '@fourmost/core';
 import { size, space } from '@fourmost/theme';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import Check from '@lucide/icons/icons/check';
+import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

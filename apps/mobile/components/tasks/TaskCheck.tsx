@@ -1,7 +1,7 @@
 import type { Task } from '@fourmost/core';
 import { size } from '@fourmost/theme';
-import Archive from 'lucide-react-native/icons/archive';
-import Check from 'lucide-react-native/icons/check';
+import Archive from '@lucide/icons/icons/archive';
+import Check from '@lucide/icons/icons/check';
 import { StyleSheet } from 'react-native';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { Touchable } from '../common/Touchable';

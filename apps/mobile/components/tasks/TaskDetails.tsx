@@ -1,11 +1,11 @@
 import type { Task } from '@fourmost/core';
 import { editingTask } from '@fourmost/core/tasks';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Folder from '@lucide/icons/icons/folder';
+import Forward from '@lucide/icons/icons/forward';
+import Repeat from '@lucide/icons/icons/repeat';
+import User from '@lucide/icons/icons/user';
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Folder from 'lucide-react-native/icons/folder';
-import Forward from 'lucide-react-native/icons/forward';
-import Repeat from 'lucide-react-native/icons/repeat';
-import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';

@@ -1,7 +1,7 @@
 import type { Task } from '@fourmost/core';
 import { size, space, tint } from '@fourmost/theme';
+import Check from '@lucide/icons/icons/check';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

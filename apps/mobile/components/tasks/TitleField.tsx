@@ -1,9 +1,9 @@
 import type { Phrase } from '@fourmost/core/capture';
 import { fonts, space, tint } from '@fourmost/theme';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Folder from 'lucide-react-native/icons/folder';
-import Repeat from 'lucide-react-native/icons/repeat';
-import X from 'lucide-react-native/icons/x';
+import Calendar from '@lucide/icons/icons/calendar';
+import Folder from '@lucide/icons/icons/folder';
+import Repeat from '@lucide/icons/icons/repeat';
+import X from '@lucide/icons/icons/x';
 import { Fragment, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View, type TextInput } from 'react-native';

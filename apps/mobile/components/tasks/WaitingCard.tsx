@@ -1,6 +1,6 @@
 import type { LimitedQuadrant, Task } from '@fourmost/core';
 import { moving, swapping } from '@fourmost/core/tasks';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';

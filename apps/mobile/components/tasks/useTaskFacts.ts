@@ -1,13 +1,13 @@
 import type { Task } from '@fourmost/core';
 import type { ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Folder from 'lucide-react-native/icons/folder';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Repeat from 'lucide-react-native/icons/repeat';
-import User from 'lucide-react-native/icons/user';
+import type { LucideIconData } from '@lucide/icons';
+import Calendar from '@lucide/icons/icons/calendar';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import Folder from '@lucide/icons/icons/folder';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Repeat from '@lucide/icons/icons/repeat';
+import User from '@lucide/icons/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
@@ -16,7 +16,7 @@ import { dateTexts } from '../../locales/dateTexts';
 import { selectStepProgress } from '../../store/selectors/records';
 
 interface Fact {
-  icon: LucideIcon;
+  icon: LucideIconData;
   text: string;
   color?: ColorName;
 }

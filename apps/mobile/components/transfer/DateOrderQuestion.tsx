@@ -1,5 +1,5 @@
 import { DATE_ORDERS, type DateOrder, type DateQuestion } from '@fourmost/core/import';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import CalendarSearch from '@lucide/icons/icons/calendar-search';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { OptionRow } from '../common/ListRow';

@@ -1,5 +1,5 @@
 import { space, type ColorName } from '@fourmost/theme';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { Text } from '../common/Text';
 
 interface ExportCardProps {
   kind: 'backup' | 'tasks' | 'contacts';
-  icon: LucideIcon;
+  icon: LucideIconData;
   color: ColorName;
   /** What the file will hold. Empty if there is nothing to export. */
   contents: string;

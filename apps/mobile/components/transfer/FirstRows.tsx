@@ -1,5 +1,5 @@
 import { quadrantOf, type Contact, type Intent, type Task } from '@fourmost/core';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useDates } from '../../hooks/useDates';
 import { Avatar } from '../common/Avatar';
 import { RowCard } from '../common/Card';

@@ -5,10 +5,10 @@ import {
   type ImportPlan,
   type Source,
 } from '@fourmost/core/import';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Columns from 'lucide-react-native/icons/columns-3';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Lock from 'lucide-react-native/icons/lock';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Columns from '@lucide/icons/icons/columns-3';
+import FolderOpen from '@lucide/icons/icons/folder-open';
+import Lock from '@lucide/icons/icons/lock';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePro } from '../../hooks/usePro';

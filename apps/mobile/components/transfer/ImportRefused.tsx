@@ -1,5 +1,5 @@
 import type { FileRefusal } from '@fourmost/core/import';
-import FileX from 'lucide-react-native/icons/file-x';
+import FileX from '@lucide/icons/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { ImportFrame } from './ImportFrame';

@@ -1,10 +1,10 @@
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CloudCheck from '@lucide/icons/icons/cloud-check';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import { errorText } from '../../locales/errorText';

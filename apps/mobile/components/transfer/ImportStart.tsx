@@ -1,6 +1,6 @@
 import { MAX_MEGABYTES, MAX_ROWS, type Source } from '@fourmost/core/import';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import FolderOpen from '@lucide/icons/icons/folder-open';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import type { ImportRun } from '../../store/slices/importSlice';
 import { Banner } from '../common/Banner';

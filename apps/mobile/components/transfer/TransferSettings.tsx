@@ -1,7 +1,7 @@
+import ArrowDownUp from '@lucide/icons/icons/arrow-down-up';
+import FileInput from '@lucide/icons/icons/file-input';
+import FileOutput from '@lucide/icons/icons/file-output';
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileOutput from 'lucide-react-native/icons/file-output';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';

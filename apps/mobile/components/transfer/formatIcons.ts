@@ -1,8 +1,8 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import BookUser from 'lucide-react-native/icons/book-user';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import ListTodo from 'lucide-react-native/icons/list-todo';
-import Table from 'lucide-react-native/icons/table';
+import ArchiveRestore from '@lucide/icons/icons/archive-arrow-up';
+import BookUser from '@lucide/icons/icons/book-user';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import ListTodo from '@lucide/icons/icons/list-todo';
+import Table from '@lucide/icons/icons/table';
 
 export const FORMAT_ICONS = {
   todoist: { icon: ListTodo, color: 'DO_NOW' },

@@ -1,4 +1,4 @@
-import MicOff from 'lucide-react-native/icons/mic-off';
+import MicOff from '@lucide/icons/icons/mic-off';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { EmptyState } from '../common/EmptyState';

@@ -1,8 +1,8 @@
 import { field } from '@fourmost/core';
 import { isUndecided, MESSAGE_MAX } from '@fourmost/core/assistant';
+import Info from '@lucide/icons/icons/info';
+import Mic from '@lucide/icons/icons/mic';
 import { useNavigation } from '@react-navigation/native';
-import Info from 'lucide-react-native/icons/info';
-import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDraftGuard } from '../../hooks/useDraftGuard';

@@ -1,6 +1,6 @@
 import { motion, radius, space, tint } from '@fourmost/theme';
-import Mic from 'lucide-react-native/icons/mic';
-import Square from 'lucide-react-native/icons/square';
+import Mic from '@lucide/icons/icons/mic';
+import Square from '@lucide/icons/icons/square';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';

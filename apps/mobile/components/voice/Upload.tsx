@@ -1,4 +1,4 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
+import AudioLines from '@lucide/icons/icons/audio-lines';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';

@@ -1,5 +1,5 @@
+import Mic from '@lucide/icons/icons/mic';
 import { useNavigation } from '@react-navigation/native';
-import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';

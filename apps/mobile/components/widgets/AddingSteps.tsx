@@ -1,5 +1,5 @@
-import House from 'lucide-react-native/icons/house';
-import Lock from 'lucide-react-native/icons/lock';
+import House from '@lucide/icons/icons/house';
+import Lock from '@lucide/icons/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { RowCard } from '../common/Card';

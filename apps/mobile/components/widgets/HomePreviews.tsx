@@ -1,6 +1,6 @@
 import type { WidgetSnapshot } from '@fourmost/core/widgets';
 import { radius, space } from '@fourmost/theme';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';

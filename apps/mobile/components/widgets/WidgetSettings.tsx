@@ -1,5 +1,5 @@
+import LayoutDashboard from '@lucide/icons/icons/layout-dashboard';
 import { useNavigation } from '@react-navigation/native';
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';

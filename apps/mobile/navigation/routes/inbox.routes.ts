@@ -1,4 +1,4 @@
-import Inbox from 'lucide-react-native/icons/inbox';
+import Inbox from '@lucide/icons/icons/inbox';
 import { onDemand } from '../../components/common/onDemand';
 import type { Routes, Tab } from '../route';
 

@@ -1,9 +1,9 @@
+import FileText from '@lucide/icons/icons/file-text';
+import Info from '@lucide/icons/icons/info';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Shield from '@lucide/icons/icons/shield';
+import UserX from '@lucide/icons/icons/user-x';
 import Constants from 'expo-constants';
-import FileText from 'lucide-react-native/icons/file-text';
-import Info from 'lucide-react-native/icons/info';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Shield from 'lucide-react-native/icons/shield';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { BrandHeading } from '../../components/about/BrandHeading';
 import { RowCard } from '../../components/common/Card';

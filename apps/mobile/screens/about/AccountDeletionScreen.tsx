@@ -1,6 +1,6 @@
-import Crown from 'lucide-react-native/icons/crown';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Trash from 'lucide-react-native/icons/trash';
+import Crown from '@lucide/icons/icons/crown';
+import ListOrdered from '@lucide/icons/icons/list-ordered';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Passage } from '../../components/about/Passage';
 import { Button } from '../../components/common/Button';

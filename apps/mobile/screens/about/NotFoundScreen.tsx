@@ -1,4 +1,4 @@
-import Compass from 'lucide-react-native/icons/compass';
+import Compass from '@lucide/icons/icons/compass';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';

@@ -1,9 +1,9 @@
-import Cloud from 'lucide-react-native/icons/cloud';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Cloud from '@lucide/icons/icons/cloud';
+import CreditCard from '@lucide/icons/icons/credit-card';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Inbox from '@lucide/icons/icons/inbox';
+import Smartphone from '@lucide/icons/icons/smartphone';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Passage } from '../../components/about/Passage';
 import { Button } from '../../components/common/Button';

@@ -1,7 +1,7 @@
-import Crown from 'lucide-react-native/icons/crown';
-import Handshake from 'lucide-react-native/icons/handshake';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import UserCheck from 'lucide-react-native/icons/user-check';
+import Crown from '@lucide/icons/icons/crown';
+import Handshake from '@lucide/icons/icons/handshake';
+import Sparkles from '@lucide/icons/icons/sparkles';
+import UserCheck from '@lucide/icons/icons/user-check';
 import { useTranslation } from 'react-i18next';
 import { Passage } from '../../components/about/Passage';
 import { Button } from '../../components/common/Button';

@@ -1,5 +1,5 @@
-import Eraser from 'lucide-react-native/icons/eraser';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Eraser from '@lucide/icons/icons/eraser';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { AiFailure } from '../../components/assistant/AiFailure';
 import { Composer } from '../../components/assistant/Composer';

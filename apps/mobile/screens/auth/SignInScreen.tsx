@@ -1,7 +1,7 @@
 import { space } from '@fourmost/theme';
+import Clock from '@lucide/icons/icons/clock';
+import Languages from '@lucide/icons/icons/languages';
 import { useLinkingURL } from 'expo-linking';
-import Clock from 'lucide-react-native/icons/clock';
-import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,8 +1,8 @@
 import type { Activity } from '@fourmost/core';
 import { activityRef } from '@fourmost/core/crm';
+import Clock from '@lucide/icons/icons/clock';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Card, RowCard } from '../../components/common/Card';
 import { Chip, ChipRow } from '../../components/common/Chip';

@@ -1,7 +1,7 @@
 import { space } from '@fourmost/theme';
+import Plus from '@lucide/icons/icons/plus';
+import Users from '@lucide/icons/icons/users';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';

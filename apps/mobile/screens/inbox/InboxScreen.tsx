@@ -1,6 +1,6 @@
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import UserRoundCog from '@lucide/icons/icons/user-round-cog';
 import { useNavigation } from '@react-navigation/native';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';

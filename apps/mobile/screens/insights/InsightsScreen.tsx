@@ -7,8 +7,8 @@ import {
   WEEKS_SHOWN,
 } from '@fourmost/core/insights';
 import { space } from '@fourmost/theme';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { dueGroupOf, dueSoon } from '@fourmost/core/tasks';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarCheck from '@lucide/icons/icons/calendar-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';

@@ -1,6 +1,6 @@
 import { dayOf } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import BookCheck from 'lucide-react-native/icons/book-check';
+import BookCheck from '@lucide/icons/icons/book-check';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,8 +1,8 @@
 import { QUADRANTS } from '@fourmost/core';
 import { space } from '@fourmost/theme';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Plus from '@lucide/icons/icons/plus';
 import { useNavigation } from '@react-navigation/native';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';

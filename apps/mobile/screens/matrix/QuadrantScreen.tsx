@@ -1,8 +1,8 @@
 import { space } from '@fourmost/theme';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import CheckCheck from '@lucide/icons/icons/check-check';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Plus from '@lucide/icons/icons/plus';
+import X from '@lucide/icons/icons/x';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';

@@ -1,8 +1,8 @@
 import { space } from '@fourmost/theme';
-import FolderCheck from 'lucide-react-native/icons/folder-check';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Plus from 'lucide-react-native/icons/plus';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import FolderCheck from '@lucide/icons/icons/folder-check';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Plus from '@lucide/icons/icons/plus';
+import StickyNote from '@lucide/icons/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';

@@ -1,8 +1,8 @@
 import { creating, type Project } from '@fourmost/core';
+import Folder from '@lucide/icons/icons/folder';
+import Plus from '@lucide/icons/icons/plus';
+import StickyNote from '@lucide/icons/icons/sticky-note';
 import { useNavigation } from '@react-navigation/native';
-import Folder from 'lucide-react-native/icons/folder';
-import Plus from 'lucide-react-native/icons/plus';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';

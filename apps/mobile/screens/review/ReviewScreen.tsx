@@ -1,6 +1,6 @@
 import { planBatches, startReview } from '@fourmost/core/review';
+import CircleCheckBig from '@lucide/icons/icons/circle-check-big';
 import { useNavigation } from '@react-navigation/native';
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';

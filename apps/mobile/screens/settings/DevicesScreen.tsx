@@ -1,7 +1,7 @@
 import type { SignedInDevice } from '@fourmost/core';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import LogOut from '@lucide/icons/icons/log-out';
+import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/common/Card';

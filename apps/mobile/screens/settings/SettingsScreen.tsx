@@ -1,5 +1,5 @@
+import Info from '@lucide/icons/icons/info';
 import { useNavigation } from '@react-navigation/native';
-import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { AssistantSettings } from '../../components/assistant/AssistantSettings';
 import { AfterFirstFrame } from '../../components/common/AfterFirstFrame';

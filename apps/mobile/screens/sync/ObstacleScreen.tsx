@@ -1,6 +1,6 @@
+import AppWindow from '@lucide/icons/icons/app-window';
+import HardDrive from '@lucide/icons/icons/hard-drive';
 import { hide as hideSplash } from 'expo-splash-screen';
-import AppWindow from 'lucide-react-native/icons/app-window';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';

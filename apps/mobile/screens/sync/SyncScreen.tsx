@@ -1,6 +1,6 @@
 import { space } from '@fourmost/theme';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import HardDrive from '@lucide/icons/icons/hard-drive';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,11 +1,11 @@
 import { SEEN_NOTHING, type Task } from '@fourmost/core';
 import { editingTask } from '@fourmost/core/tasks';
+import Archive from '@lucide/icons/icons/archive';
+import Check from '@lucide/icons/icons/check';
+import Move from '@lucide/icons/icons/move';
+import Pencil from '@lucide/icons/icons/pencil';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
-import Check from 'lucide-react-native/icons/check';
-import Move from 'lucide-react-native/icons/move';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';

@@ -1,5 +1,5 @@
 import type { ImportPlan, Source } from '@fourmost/core/import';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { ImportLoading } from '../../components/transfer/ImportFrame';
 import { ImportPreview } from '../../components/transfer/ImportPreview';

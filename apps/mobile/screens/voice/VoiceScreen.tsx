@@ -1,4 +1,4 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
+import Keyboard from '@lucide/icons/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 import { NoKey } from '../../components/assistant/NoKey';
 import { useAiSetup } from '../../components/assistant/useAiSetup';

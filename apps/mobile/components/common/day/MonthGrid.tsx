@@ -1,8 +1,8 @@
 import { addDays, dateOf, dayOf, mondayOf, type Day } from '@fourmost/core';
 import { space } from '@fourmost/theme';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { addMonths } from 'date-fns/addMonths';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useLayoutEffect, useRef, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { dateOf } from '@fourmost/core';
+import Check from '@lucide/icons/icons/check';
 import { format } from 'date-fns/format';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../hooks/useDates';

@@ -1,6 +1,6 @@
 import { radius, space, tint } from '@fourmost/theme';
-import Ban from 'lucide-react-native/icons/ban';
-import Plus from 'lucide-react-native/icons/plus';
+import Ban from '@lucide/icons/icons/ban';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSlots } from '../../../hooks/useRecords';
