@@ -4,7 +4,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { CrashGuard } from './components/common/CrashGuard';
 import { GestureRoot } from './components/common/GestureRoot';
+import { LayoutProvider } from './components/common/LayoutProvider';
 import { ThemeProvider } from './components/common/ThemeProvider';
+import { TranslationProvider } from './components/common/TranslationProvider';
 import { FONT_FILES } from './config/fonts';
 import { useDeviceEvents } from './hooks/useDeviceEvents';
 import { useLanguage } from './hooks/useLanguage';
@@ -37,12 +39,16 @@ export function App({ services, children }: { services: Services; children?: Rea
       <Provider store={store}>
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemeProvider>
-              <CrashGuard>
-                <Screens />
-              </CrashGuard>
-              {children}
-            </ThemeProvider>
+            <TranslationProvider>
+              <LayoutProvider>
+                <ThemeProvider>
+                  <CrashGuard>
+                    <Screens />
+                  </CrashGuard>
+                  {children}
+                </ThemeProvider>
+              </LayoutProvider>
+            </TranslationProvider>
           </SafeAreaProvider>
         </GestureRoot>
       </Provider>

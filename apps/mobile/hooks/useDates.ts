@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dateTexts } from '../locales/dateTexts';
 import { useAppSelector } from './useStore';
+import { useTranslation } from './useTranslation';
 
 export const useToday = () => useAppSelector((state) => state.device.today);
 

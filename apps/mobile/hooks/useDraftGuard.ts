@@ -1,8 +1,8 @@
 import FilePen from '@lucide/icons/icons/file-pen';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
+import { useTranslation } from './useTranslation';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /** Asks before a screen with unsaved input is left. Returns the way to leave once it is saved. */

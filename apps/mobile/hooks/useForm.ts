@@ -1,9 +1,9 @@
 import { problemsOf, Refusal, type ErrorCode, type Problems } from '@fourmost/core';
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { failureText, problemText } from '../locales/errorText';
+import { useTranslation } from './useTranslation';
 
 interface FormOptions<Values, Schema extends z.ZodType> {
   /** The schema that the server checks the same input with. */

@@ -1,12 +1,10 @@
-import { size } from '@fourmost/theme';
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
 
-/** Under this `textWidth`, two columns no longer hold a word each. */
-const CRAMPED = 290;
-
-export function useLayout() {
-  const { width, fontScale } = useWindowDimensions();
+export const LayoutContext = createContext({
+  isWide: false,
+  isCramped: false,
   /** The window's width, measured in normal-sized text. */
-  const textWidth = width / fontScale;
-  return { isWide: width >= size.wide, isCramped: textWidth < CRAMPED, textWidth };
-}
+  textWidth: 0,
+});
+
+export const useLayout = () => use(LayoutContext);

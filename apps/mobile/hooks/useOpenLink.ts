@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useFeedback } from './useFeedback';
+import { useTranslation } from './useTranslation';
 
 /** Hands a link to the browser, the phone or the mail app, and says so if the device has none. */
 export function useOpenLink() {

@@ -1,8 +1,8 @@
 import { deleting, fitTitle } from '@fourmost/core';
 import Trash from '@lucide/icons/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
 import { useSave } from './useSave';
+import { useTranslation } from './useTranslation';
 
 const WORDS = {
   project: 'projects.delete',

@@ -1,5 +1,4 @@
 import { radius, size, space, tint } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '../components/common/BrandMark';
@@ -8,6 +7,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { useLayout } from '../hooks/useLayout';
 import { themedStyles } from '../hooks/useTheme';
+import { useTranslation } from '../hooks/useTranslation';
 import type { TabName } from './params';
 import { TABS } from './tabs';
 

@@ -9,6 +9,6 @@ export const { covered } = StyleSheet.create({
     // In a browser an inherited property, such as `pointerEvents`, restyles the whole screen.
     ...(Platform.OS === 'web'
       ? { contentVisibility: 'hidden', zIndex: -1 }
-      : { pointerEvents: 'none' }),
+      : { pointerEvents: 'none' as const }),
   },
 });

@@ -1,6 +1,6 @@
 import { space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BrandMark } from '../common/BrandMark';
 import { Text } from '../common/Text';
 

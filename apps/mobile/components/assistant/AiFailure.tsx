@@ -1,7 +1,7 @@
 import KeyRound from '@lucide/icons/icons/key-round';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AiError } from '../../services/ai/aiClient';
 import { PROVIDERS } from '../../services/ai/providers';
 import { Button, ButtonRow } from '../common/Button';

@@ -1,7 +1,7 @@
 import Sparkles from '@lucide/icons/icons/sparkles';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectFailedCount } from '../../store/selectors/suggestions';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { IconButton } from '../common/IconButton';

@@ -1,7 +1,7 @@
 import KeyRound from '@lucide/icons/icons/key-round';
 import Sparkles from '@lucide/icons/icons/sparkles';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PROVIDERS } from '../../services/ai/providers';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';

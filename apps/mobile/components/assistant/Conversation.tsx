@@ -1,9 +1,9 @@
 import type { Suggestion } from '@fourmost/core';
 import { radius, space } from '@fourmost/theme';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ChatEntry } from '../../store/assistant/onDevice';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';

@@ -1,9 +1,9 @@
 import ShieldCheck from '@lucide/icons/icons/shield-check';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PROVIDERS, type Provider } from '../../services/ai/providers';
 import { saveKey } from '../../store/assistant/keys';
 import { Button } from '../common/Button';

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Provider } from '../../services/ai/providers';
 import { listModels } from '../../store/assistant/requests';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import KeyRound from '@lucide/icons/icons/key-round';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 

@@ -1,7 +1,7 @@
 import Hourglass from '@lucide/icons/icons/hourglass';
 import WifiOff from '@lucide/icons/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 

@@ -1,9 +1,9 @@
 import { fitTitle, type Suggestion } from '@fourmost/core';
 import { space } from '@fourmost/theme';
 import Flag from '@lucide/icons/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../common/IconButton';
 
 /** Some mail apps open no link that is much longer. */

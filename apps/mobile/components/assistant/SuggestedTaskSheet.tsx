@@ -1,6 +1,6 @@
 import { flagsOf, quadrantOf, taskFields, type Suggestion } from '@fourmost/core';
-import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { Sheet } from '../common/Sheet';

@@ -1,7 +1,7 @@
 import type { Save, Suggestion } from '@fourmost/core';
 import CheckCheck from '@lucide/icons/icons/check-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { SuggestionCard } from './SuggestionCard';
 import { useApprove } from './useApprove';

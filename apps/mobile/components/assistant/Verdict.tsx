@@ -1,7 +1,7 @@
 import { size, space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

@@ -1,9 +1,9 @@
 import { radius, size, space } from '@fourmost/theme';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PROVIDERS } from '../../services/ai/providers';
 import { savedLastRequest, type SentRequest } from '../../store/assistant/onDevice';
 import { Card } from '../common/Card';

@@ -1,10 +1,10 @@
 import { perQuadrant } from '@fourmost/core';
 import type { Inquiry } from '@fourmost/core/assistant';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/useLanguage';
 import { useUser } from '../../hooks/useRecords';
 import { useGetState } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ask } from '../../store/assistant/requests';
 import { selectOpenTasks } from '../../store/selectors/records';
 

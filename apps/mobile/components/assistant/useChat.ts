@@ -1,10 +1,10 @@
 import { rejecting } from '@fourmost/core/assistant';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useGetState } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { savedChat, type ChatEntry } from '../../store/assistant/onDevice';
 import { selectSuggestions } from '../../store/selectors/suggestions';
 import { draftTyped, selectDraft } from '../../store/slices/assistantSlice';

@@ -1,8 +1,8 @@
 import { CODE_MINUTES, verifyRequest, type VerifyRequest } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { useLocale } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FailureBanner } from '../common/FailureBanner';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { TextField, type TextFieldProps } from '../common/TextField';
 
 export function EmailField(props: Omit<TextFieldProps, 'label'>) {

@@ -1,8 +1,8 @@
 import LogIn from '@lucide/icons/icons/log-in';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { failureText } from '../../locales/errorText';
 import type { Login } from '../../services/auth/auth';
 import { signInWithPassword } from '../../store/account';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLocale } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { failureText } from '../../locales/errorText';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';

@@ -1,8 +1,8 @@
 import { linkRequest } from '@fourmost/core';
-import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { useLocale } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FailureBanner } from '../common/FailureBanner';

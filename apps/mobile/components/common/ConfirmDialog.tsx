@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';

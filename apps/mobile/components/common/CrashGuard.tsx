@@ -1,7 +1,7 @@
 import LifeBuoy from '@lucide/icons/icons/life-buoy';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 

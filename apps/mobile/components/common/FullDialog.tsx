@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { FullQuestion } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { fullText } from '../../locales/errorText';
 import { ConfirmDialog } from './ConfirmDialog';
 import { QUADRANT_ICONS } from './quadrantIcons';

@@ -1,5 +1,5 @@
 import type { Quadrant } from '@fourmost/core';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from './Chip';
 import { QUADRANT_ICONS } from './quadrantIcons';
 

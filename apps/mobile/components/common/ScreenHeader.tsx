@@ -3,12 +3,12 @@ import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import X from '@lucide/icons/icons/x';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlacement } from '../../hooks/usePlacement';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import Search from '@lucide/icons/icons/search';
 import X from '@lucide/icons/icons/x';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,12 +1,12 @@
 import { radius, space } from '@fourmost/theme';
 import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';

@@ -1,7 +1,7 @@
 import { space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SHORTCUTS } from '../../navigation/shortcuts';
 import { Text } from './Text';
 

@@ -1,9 +1,9 @@
 import type { ItemEntity, Records } from '@fourmost/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useHistory, useRecord } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Screen } from './Screen';
 import { Skeleton } from './Skeleton';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button, ButtonRow } from '../common/Button';
 import { Chip, ChipRow } from '../common/Chip';
 import { DateTimeInput } from '../common/DateTimeInput';

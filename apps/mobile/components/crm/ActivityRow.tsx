@@ -1,9 +1,9 @@
 import { fitTitle, type Activity } from '@fourmost/core';
 import { snippetOf, type Terms } from '@fourmost/core/search';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconBadge } from '../common/IconBadge';
 import { dotted, RecordRow } from '../search/RecordRow';
 import { ACTIVITY_ICONS } from './activityIcons';

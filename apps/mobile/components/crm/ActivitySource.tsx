@@ -1,7 +1,7 @@
 import type { Task } from '@fourmost/core';
 import { activityIdIn } from '@fourmost/core/crm';
-import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { Section } from '../common/Section';
 import { ActivityWithContact } from './ActivityRow';

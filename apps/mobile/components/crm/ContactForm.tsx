@@ -1,9 +1,9 @@
 import { contactFields, type FieldsOf } from '@fourmost/core';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';

@@ -1,7 +1,7 @@
 import { dayOf, daysBetween } from '@fourmost/core';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectLastContacts } from '../../store/selectors/crm';
 
 /** Past this many days, the date says more than the count. */

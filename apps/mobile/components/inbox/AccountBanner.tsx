@@ -1,7 +1,7 @@
 import { MAILBOX_SCOPES } from '@fourmost/core/mailbox';
 import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import Unplug from '@lucide/icons/icons/unplug';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Connection } from '../../services/inbox/connection';
 import type { InboxProblem } from '../../services/inbox/problems';
 import { Banner } from '../common/Banner';

@@ -1,10 +1,10 @@
 import Trash from '@lucide/icons/icons/trash';
 import Unplug from '@lucide/icons/icons/unplug';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Connection } from '../../services/inbox/connection';
 import { openMailboxes } from '../../store/mailboxes';
 import { Avatar } from '../common/Avatar';

@@ -1,7 +1,7 @@
 import Plus from '@lucide/icons/icons/plus';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePro } from '../../hooks/usePro';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Button } from '../common/Button';
 import { ProviderSheet } from './ProviderSheet';
 import { useConnect } from './useConnect';

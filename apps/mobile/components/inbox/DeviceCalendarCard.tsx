@@ -1,8 +1,8 @@
 import CalendarDays from '@lucide/icons/icons/calendar-days';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, Linking } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CalendarAccess, DeviceCalendar } from '../../services/inbox/inbox';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';

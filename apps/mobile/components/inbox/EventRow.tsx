@@ -1,9 +1,9 @@
 import type { Day } from '@fourmost/core';
 import type { EventItem } from '@fourmost/core/inbox';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
 import { ItemRow } from './ItemRow';
 import { PROVIDER_NAMES } from './providers';

@@ -1,10 +1,10 @@
 import { space } from '@fourmost/theme';
 import Inbox from '@lucide/icons/icons/inbox';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { usePro } from '../../hooks/usePro';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Connection } from '../../services/inbox/connection';
 import { EmptyState } from '../common/EmptyState';
 import { Skeleton } from '../common/Skeleton';

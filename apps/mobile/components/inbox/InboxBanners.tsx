@@ -1,8 +1,8 @@
 import CloudOff from '@lucide/icons/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { usePro } from '../../hooks/usePro';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Connection } from '../../services/inbox/connection';
 import { Banner } from '../common/Banner';
 import { LapsedBanner } from '../pro/LapsedBanner';

@@ -1,7 +1,7 @@
 import Inbox from '@lucide/icons/icons/inbox';
 import Link from '@lucide/icons/icons/link';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
 import { useConnections } from './useConnections';

@@ -9,11 +9,11 @@ import {
 } from '@fourmost/core/inbox';
 import { space } from '@fourmost/theme';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useHistory } from '../../hooks/useRecords';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Connection } from '../../services/inbox/connection';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';

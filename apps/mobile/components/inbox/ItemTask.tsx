@@ -2,8 +2,8 @@ import type { InboxItem } from '@fourmost/core/inbox';
 import Check from '@lucide/icons/icons/check';
 import Plus from '@lucide/icons/icons/plus';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectTaskOf } from '../../store/selectors/inbox';
 import { Chip } from '../common/Chip';
 

@@ -1,5 +1,5 @@
 import Inbox from '@lucide/icons/icons/inbox';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from '../common/EmptyState';
 import { ConnectFlow } from './ConnectFlow';
 

@@ -1,6 +1,6 @@
 import { MAIL_PROVIDERS, type MailProvider } from '@fourmost/core/mailbox';
 import ShieldCheck from '@lucide/icons/icons/shield-check';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../common/Avatar';
 import { Banner } from '../common/Banner';
 import { RowCard } from '../common/Card';

@@ -1,11 +1,11 @@
 import type { MailProvider } from '@fourmost/core/mailbox';
 import Unplug from '@lucide/icons/icons/unplug';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePro } from '../../hooks/usePro';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { problemOf, type InboxProblem } from '../../services/inbox/problems';
 import { openMailboxes } from '../../store/mailboxes';
 import { PROVIDER_NAMES } from './providers';

@@ -1,9 +1,9 @@
 import { WEEKS_SHOWN } from '@fourmost/core/insights';
 import { space, tint } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
 
 const RING = { cx: 50, cy: 50, r: 43, fill: 'none', strokeWidth: 12 };

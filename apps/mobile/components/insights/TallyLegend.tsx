@@ -2,8 +2,8 @@ import { QUADRANTS } from '@fourmost/core';
 import { totalOf, type Tally } from '@fourmost/core/insights';
 import { space } from '@fourmost/theme';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../common/Chip';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
 

@@ -1,9 +1,9 @@
 import { totalOf, type finishedByWeek } from '@fourmost/core/insights';
 import { space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
 import { TallyBar } from './TallyBar';
 import { tallyText } from './TallyLegend';

@@ -1,7 +1,7 @@
 import Square from '@lucide/icons/icons/square';
 import SquareCheck from '@lucide/icons/icons/square-check';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../common/Icon';
 
 /** The `[ ]` or `[x]` that starts a list item. */

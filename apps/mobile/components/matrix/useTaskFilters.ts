@@ -1,7 +1,7 @@
 import type { Task } from '@fourmost/core';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectorOfAll } from '../../store/selectors/records';
 
 interface TaskFilter {

@@ -1,9 +1,9 @@
 import type { NoteDraft } from '@fourmost/core/drafts';
 import { space, tint, typography } from '@fourmost/theme';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDraftState } from './useNoteDraft';
 
 /** A whole page to write on. It alone is drawn again for a key. */

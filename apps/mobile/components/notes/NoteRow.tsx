@@ -3,9 +3,9 @@ import { outlineOf, plainText } from '@fourmost/core/notes';
 import { snippetOf, termsNotIn, type Terms } from '@fourmost/core/search';
 import StickyNote from '@lucide/icons/icons/sticky-note';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconBadge } from '../common/IconBadge';
 import { dotted, RecordRow } from '../search/RecordRow';
 

@@ -1,8 +1,8 @@
 import { LIMITED_QUADRANTS, limitOf } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../common/Card';
 import { QuadrantChip } from '../common/QuadrantChip';
 import { SlotMeter, slotsText } from '../common/SlotMeter';

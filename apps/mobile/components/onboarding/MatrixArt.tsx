@@ -1,8 +1,8 @@
 import { QUADRANTS } from '@fourmost/core';
 import { radius, space, tint } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../common/Icon';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
 import { Text } from '../common/Text';

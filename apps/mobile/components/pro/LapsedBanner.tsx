@@ -1,7 +1,7 @@
 import Lock from '@lucide/icons/icons/lock';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { usePro } from '../../hooks/usePro';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 
 /** Says why nothing can be added, and leads to renewing. Draws nothing unless Pro has lapsed. */

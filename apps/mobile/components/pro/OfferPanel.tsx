@@ -1,9 +1,9 @@
 import { space } from '@fourmost/theme';
 import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import Smartphone from '@lucide/icons/icons/smartphone';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { failureText } from '../../locales/errorText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

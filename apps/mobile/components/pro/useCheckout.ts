@@ -1,11 +1,11 @@
 import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import Clock from '@lucide/icons/icons/clock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback, type Question } from '../../hooks/useFeedback';
 import { useUser } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { failureText } from '../../locales/errorText';
 import type { BillingOutcome } from '../../services/billing/billing';
 import { refusalIn } from '../../services/billing/delivery';

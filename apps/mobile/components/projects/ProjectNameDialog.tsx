@@ -1,7 +1,7 @@
 import { projectFields } from '@fourmost/core';
 import Folder from '@lucide/icons/icons/folder';
-import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button, ButtonRow } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { TextField } from '../common/TextField';

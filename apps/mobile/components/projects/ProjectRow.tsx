@@ -3,12 +3,12 @@ import { radius, space, tint } from '@fourmost/theme';
 import Folder from '@lucide/icons/icons/folder';
 import FolderCheck from '@lucide/icons/icons/folder-check';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   selectDoneTasksIn,
   selectNotesIn,

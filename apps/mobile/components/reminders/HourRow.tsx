@@ -1,9 +1,9 @@
 import { dateOf } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { Chip, ChipRow } from '../common/Chip';
 import { ListRow } from '../common/ListRow';

@@ -1,9 +1,9 @@
 import Bell from '@lucide/icons/icons/bell';
 import BellOff from '@lucide/icons/icons/bell-off';
 import { openSettings } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Push } from '../../services/push/contract';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { ListRow, SwitchRow } from '../common/ListRow';

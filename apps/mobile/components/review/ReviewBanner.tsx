@@ -1,8 +1,8 @@
 import { BATCH_SIZE, countOlder } from '@fourmost/core/review';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootState } from '../../store/rootReducer';
 import { Banner } from '../common/Banner';
 

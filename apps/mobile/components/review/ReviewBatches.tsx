@@ -6,9 +6,9 @@ import {
   type ReviewSession,
 } from '@fourmost/core/review';
 import { space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AiFailure } from '../assistant/AiFailure';
 import { Button, ButtonRow } from '../common/Button';
 import { QuadrantChip } from '../common/QuadrantChip';

@@ -1,7 +1,7 @@
 import { REVIEW_ACTIONS, taskCountOf, type ReviewSession } from '@fourmost/core/review';
 import CircleCheckBig from '@lucide/icons/icons/circle-check-big';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FollowUpButton } from '../assistant/FollowUpButton';
 import { RowCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';

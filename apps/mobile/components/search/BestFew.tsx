@@ -1,7 +1,7 @@
 import { space } from '@fourmost/theme';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';

@@ -1,6 +1,6 @@
 import SearchX from '@lucide/icons/icons/search-x';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from '../common/EmptyState';
 
 /** At the top and scrolling, because the keyboard takes half of the screen. */

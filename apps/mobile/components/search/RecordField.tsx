@@ -1,7 +1,7 @@
 import type { LucideIconData } from '@lucide/icons';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { onDemand } from '../common/onDemand';
 

@@ -4,8 +4,8 @@ import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
 import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/useRecords';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
 

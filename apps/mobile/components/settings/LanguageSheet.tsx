@@ -1,6 +1,6 @@
 import { LOCALES, type Locale } from '@fourmost/core';
-import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { RowCard } from '../common/Card';
 import { OptionRow } from '../common/ListRow';

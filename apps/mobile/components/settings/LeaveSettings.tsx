@@ -1,9 +1,9 @@
 import LogOut from '@lucide/icons/icons/log-out';
 import Trash from '@lucide/icons/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useGetState } from '../../hooks/useStore';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { failureText } from '../../locales/errorText';
 import { deleteAccount, signOut } from '../../store/account';
 import { RowCard } from '../common/Card';

@@ -1,9 +1,9 @@
 import { DO_NOW_LIMIT, updating } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSlots, useUser } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../hooks/useTranslation';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
 import { SettingsCard } from '../common/SettingsCard';
 import { SlotMeter } from '../common/SlotMeter';

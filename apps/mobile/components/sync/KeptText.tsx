@@ -1,8 +1,8 @@
 import { radius, space } from '@fourmost/theme';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 

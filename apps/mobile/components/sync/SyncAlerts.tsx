@@ -1,9 +1,9 @@
 import type { FailedSave } from '@fourmost/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { useFailureActions } from './useFailureActions';
 

@@ -1,8 +1,8 @@
 import CloudCheck from '@lucide/icons/icons/cloud-check';
 import CloudOff from '@lucide/icons/icons/cloud-off';
 import CloudUpload from '@lucide/icons/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootState } from '../../store/rootReducer';
 
 const LOOKS = {

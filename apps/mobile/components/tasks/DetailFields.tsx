@@ -1,9 +1,9 @@
 import type { Phrase } from '@fourmost/core/capture';
 import { firstOccurrence } from '@fourmost/core/tasks';
 import Forward from '@lucide/icons/icons/forward';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useDates';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';

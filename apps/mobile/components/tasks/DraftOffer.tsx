@@ -1,7 +1,7 @@
 import { fitTitle } from '@fourmost/core';
 import FilePen from '@lucide/icons/icons/file-pen';
 import X from '@lucide/icons/icons/x';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';

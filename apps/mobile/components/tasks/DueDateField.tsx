@@ -1,8 +1,8 @@
 import type { Day } from '@fourmost/core';
 import Calendar from '@lucide/icons/icons/calendar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DaySheet } from '../common/DaySheet';
 import { ListRow } from '../common/ListRow';
 

@@ -1,8 +1,8 @@
 import { QUADRANTS, type Quadrant } from '@fourmost/core';
 import { radius } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { useSlots } from '../../hooks/useRecords';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Sheet } from '../common/Sheet';
 import { slotsText } from '../common/SlotMeter';
 import { Touchable } from '../common/Touchable';

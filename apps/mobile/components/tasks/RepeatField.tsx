@@ -1,7 +1,7 @@
 import type { RepeatRule } from '@fourmost/core';
 import Repeat from '@lucide/icons/icons/repeat';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { RepeatSheet } from './RepeatSheet';
 import { useRepeatText } from './useRepeatText';

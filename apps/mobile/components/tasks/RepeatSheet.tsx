@@ -1,7 +1,7 @@
 import { repeatRule, type RepeatRule } from '@fourmost/core';
 import { repeatEvery } from '@fourmost/core/tasks';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Card, RowCard } from '../common/Card';
 import { Chip, ChipRow } from '../common/Chip';

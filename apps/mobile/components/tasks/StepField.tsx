@@ -1,8 +1,8 @@
 import { stepFields } from '@fourmost/core';
 import Check from '@lucide/icons/icons/check';
-import { useTranslation } from 'react-i18next';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../common/IconButton';
 import { TextField, type TextFieldProps } from '../common/TextField';
 

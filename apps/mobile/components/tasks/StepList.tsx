@@ -1,9 +1,9 @@
 import { creating } from '@fourmost/core';
 import Plus from '@lucide/icons/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectStepProgress, selectStepsOf } from '../../store/selectors/records';
 import { RowCard } from '../common/Card';
 import { Section } from '../common/Section';

@@ -1,7 +1,7 @@
 import { withoutPhrases, type Phrase } from '@fourmost/core/capture';
-import { useTranslation } from 'react-i18next';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { InboxSource } from '../inbox/InboxSource';

@@ -1,6 +1,6 @@
 import { addDays, mondayOf, sameValue, type RepeatRule } from '@fourmost/core';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export const WORKDAYS = [1, 2, 3, 4, 5];
 

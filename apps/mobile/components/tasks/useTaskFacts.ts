@@ -8,10 +8,10 @@ import Hourglass from '@lucide/icons/icons/hourglass';
 import ListChecks from '@lucide/icons/icons/list-checks';
 import Repeat from '@lucide/icons/icons/repeat';
 import User from '@lucide/icons/icons/user';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dateTexts } from '../../locales/dateTexts';
 import { selectStepProgress } from '../../store/selectors/records';
 

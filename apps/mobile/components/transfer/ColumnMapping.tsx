@@ -9,7 +9,7 @@ import {
   type Table,
 } from '@fourmost/core/import';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { Chip, ChipRow } from '../common/Chip';
 import { ListRow, OptionRow, SwitchRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import { DATE_ORDERS, type DateOrder, type DateQuestion } from '@fourmost/core/import';
 import CalendarSearch from '@lucide/icons/icons/calendar-search';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
+import { useTranslation } from '../../hooks/useTranslation';
 import { OptionRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
 

@@ -1,10 +1,10 @@
 import { space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OutgoingFile } from '../../services/files/contract';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Screen } from '../common/Screen';
 import { Skeleton } from '../common/Skeleton';
 

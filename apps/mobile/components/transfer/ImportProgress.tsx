@@ -1,7 +1,7 @@
 import { radius, space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import type { ImportRun } from '../../store/slices/importSlice';
 import { Text } from '../common/Text';

@@ -1,6 +1,6 @@
 import type { FileRefusal } from '@fourmost/core/import';
 import FileX from '@lucide/icons/icons/file-x';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { ImportFrame } from './ImportFrame';
 import { Outcome } from './Outcome';

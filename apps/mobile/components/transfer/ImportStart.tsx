@@ -1,7 +1,7 @@
 import { MAX_MEGABYTES, MAX_ROWS, type Source } from '@fourmost/core/import';
 import FolderOpen from '@lucide/icons/icons/folder-open';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportRun } from '../../store/slices/importSlice';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

@@ -1,9 +1,9 @@
 import { QUADRANTS, limitOf } from '@fourmost/core';
 import type { ImportPlan } from '@fourmost/core/import';
 import { radius, space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { QuadrantGauge } from '../tasks/QuadrantGauge';

@@ -1,6 +1,6 @@
 import { SKIP_REASONS, type Skip, type SkipReason } from '@fourmost/core/import';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { LongList } from '../common/LongList';

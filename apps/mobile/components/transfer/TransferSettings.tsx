@@ -2,7 +2,7 @@ import ArrowDownUp from '@lucide/icons/icons/arrow-down-up';
 import FileInput from '@lucide/icons/icons/file-input';
 import FileOutput from '@lucide/icons/icons/file-output';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
 

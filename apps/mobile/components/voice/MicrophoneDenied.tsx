@@ -1,6 +1,6 @@
 import MicOff from '@lucide/icons/icons/mic-off';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from '../common/EmptyState';
 
 export function MicrophoneDenied({ onRetry }: { onRetry(): void }) {

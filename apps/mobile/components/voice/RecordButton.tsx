@@ -2,9 +2,9 @@ import { motion, radius, space, tint } from '@fourmost/theme';
 import Mic from '@lucide/icons/icons/mic';
 import Square from '@lucide/icons/icons/square';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../common/Icon';
 
 /** A shorter press is a tap, after which the recording runs until the next. */

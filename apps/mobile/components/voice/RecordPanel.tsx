@@ -1,8 +1,8 @@
 import { radius, space } from '@fourmost/theme';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Microphone } from '../../services/recorder/recorder';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { OutOfReach } from '../assistant/OutOfReach';

@@ -1,6 +1,6 @@
 import AudioLines from '@lucide/icons/icons/audio-lines';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { AiFailure } from '../assistant/AiFailure';
 import { OutOfReach } from '../assistant/OutOfReach';

@@ -1,7 +1,7 @@
 import Mic from '@lucide/icons/icons/mic';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { IconButton } from '../common/IconButton';
 

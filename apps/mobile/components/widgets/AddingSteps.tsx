@@ -1,7 +1,7 @@
 import House from '@lucide/icons/icons/house';
 import Lock from '@lucide/icons/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { SwitchRow } from '../common/ListRow';
 

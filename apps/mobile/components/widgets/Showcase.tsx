@@ -1,8 +1,8 @@
 import { BRAND, radius, space } from '@fourmost/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 

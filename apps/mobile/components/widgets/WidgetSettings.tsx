@@ -1,6 +1,6 @@
 import LayoutDashboard from '@lucide/icons/icons/layout-dashboard';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
 

@@ -4,11 +4,11 @@ import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import Shield from '@lucide/icons/icons/shield';
 import UserX from '@lucide/icons/icons/user-x';
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { BrandHeading } from '../../components/about/BrandHeading';
 import { RowCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 export default function AboutScreen({ navigation }: ScreenProps<'About'>) {

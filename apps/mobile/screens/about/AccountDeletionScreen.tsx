@@ -1,11 +1,11 @@
 import Crown from '@lucide/icons/icons/crown';
 import ListOrdered from '@lucide/icons/icons/list-ordered';
 import Trash from '@lucide/icons/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { Passage } from '../../components/about/Passage';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 /** Open to everyone in a browser: Google Play requires such a page. */

@@ -1,7 +1,7 @@
 import Compass from '@lucide/icons/icons/compass';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 export default function NotFoundScreen({ navigation }: ScreenProps<'NotFound'>) {

@@ -4,10 +4,10 @@ import EyeOff from '@lucide/icons/icons/eye-off';
 import Inbox from '@lucide/icons/icons/inbox';
 import Smartphone from '@lucide/icons/icons/smartphone';
 import Sparkles from '@lucide/icons/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { Passage } from '../../components/about/Passage';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 const PLACES = [

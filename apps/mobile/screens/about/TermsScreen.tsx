@@ -2,10 +2,10 @@ import Crown from '@lucide/icons/icons/crown';
 import Handshake from '@lucide/icons/icons/handshake';
 import Sparkles from '@lucide/icons/icons/sparkles';
 import UserCheck from '@lucide/icons/icons/user-check';
-import { useTranslation } from 'react-i18next';
 import { Passage } from '../../components/about/Passage';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 const TERMS = [

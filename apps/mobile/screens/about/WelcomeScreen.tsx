@@ -1,7 +1,6 @@
 import { radius, space } from '@fourmost/theme';
 import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
@@ -12,6 +11,7 @@ import { ReviewArt } from '../../components/onboarding/ReviewArt';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 const PAGES = [

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ProviderKey } from '../../components/assistant/ProviderKey';
 import { useAiSetup } from '../../components/assistant/useAiSetup';
 import { WhatWasSent } from '../../components/assistant/WhatWasSent';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { Skeleton } from '../../components/common/Skeleton';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import { PROVIDER_IDS, PROVIDERS, type Provider } from '../../services/ai/providers';
 import { chooseProvider } from '../../store/assistant/keys';

@@ -1,6 +1,5 @@
 import Eraser from '@lucide/icons/icons/eraser';
 import Sparkles from '@lucide/icons/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { AiFailure } from '../../components/assistant/AiFailure';
 import { Composer } from '../../components/assistant/Composer';
 import { Conversation } from '../../components/assistant/Conversation';
@@ -17,6 +16,7 @@ import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 
 export function AssistantScreen() {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { SendCodeForm } from '../../components/auth/SendCodeForm';
 import { Button, ButtonRow } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import { signInWithCode } from '../../store/account';
 

@@ -3,7 +3,6 @@ import { activityRef } from '@fourmost/core/crm';
 import Clock from '@lucide/icons/icons/clock';
 import Pencil from '@lucide/icons/icons/pencil';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Card, RowCard } from '../../components/common/Card';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { DeleteRow } from '../../components/common/DeleteRow';
@@ -18,6 +17,7 @@ import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
 import { useRemove } from '../../hooks/useRemove';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import { selectFollowUpsOf } from '../../store/selectors/crm';
 

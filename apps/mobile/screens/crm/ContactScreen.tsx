@@ -3,7 +3,6 @@ import { space } from '@fourmost/theme';
 import Pencil from '@lucide/icons/icons/pencil';
 import Plus from '@lucide/icons/icons/plus';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card, RowCard } from '../../components/common/Card';
@@ -20,6 +19,7 @@ import { LinkedTasks } from '../../components/crm/LinkedTasks';
 import { usePro } from '../../hooks/usePro';
 import { useRemove } from '../../hooks/useRemove';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import { selectActivitiesOf, selectFollowUpsOf, selectTasksWith } from '../../store/selectors/crm';
 

@@ -2,7 +2,6 @@ import { space } from '@fourmost/theme';
 import Plus from '@lucide/icons/icons/plus';
 import Users from '@lucide/icons/icons/users';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -14,6 +13,7 @@ import { ProGate } from '../../components/pro/ProGate';
 import { useLocale } from '../../hooks/useLanguage';
 import { usePro } from '../../hooks/usePro';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectContacts } from '../../store/selectors/crm';
 
 export default function ContactsScreen() {

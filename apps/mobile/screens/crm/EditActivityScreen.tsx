@@ -1,11 +1,11 @@
 import { changedFields, updating, type Activity, type Contact } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WithRecord } from '../../components/common/WithRecord';
 import type { Logged } from '../../components/crm/activityDraft';
 import { ActivityForm } from '../../components/crm/ActivityForm';
 import { useRevival } from '../../components/crm/useRevival';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 function EditActivity({ activity, contact }: { activity: Activity; contact: Contact }) {

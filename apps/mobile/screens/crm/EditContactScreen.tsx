@@ -6,11 +6,11 @@ import {
   type FieldsOf,
 } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WithRecord } from '../../components/common/WithRecord';
 import { ContactForm } from '../../components/crm/ContactForm';
 import { useRevival } from '../../components/crm/useRevival';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 function EditContact({ contact }: { contact: Contact }) {

@@ -1,7 +1,6 @@
 import { creating, type Contact } from '@fourmost/core';
 import { activityRef } from '@fourmost/core/crm';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WithRecord } from '../../components/common/WithRecord';
 import type { FollowUpDraft, Logged } from '../../components/crm/activityDraft';
 import { ActivityForm } from '../../components/crm/ActivityForm';
@@ -10,6 +9,7 @@ import { usePro } from '../../hooks/usePro';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 function LogActivity({ contact }: { contact: Contact }) {

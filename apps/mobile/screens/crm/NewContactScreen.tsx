@@ -1,11 +1,11 @@
 import { creating } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContactForm } from '../../components/crm/ContactForm';
 import { ProGate } from '../../components/pro/ProGate';
 import { usePro } from '../../hooks/usePro';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 const BLANK = { name: '', company: '', email: '', phone: '' };

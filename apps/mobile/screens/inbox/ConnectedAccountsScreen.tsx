@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
@@ -13,6 +12,7 @@ import { useConnections } from '../../components/inbox/useConnections';
 import { LapsedBanner } from '../../components/pro/LapsedBanner';
 import { ProGate } from '../../components/pro/ProGate';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 function ConnectedAccounts() {
   const { t } = useTranslation();

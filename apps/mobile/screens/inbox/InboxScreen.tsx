@@ -1,7 +1,6 @@
 import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import UserRoundCog from '@lucide/icons/icons/user-round-cog';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -11,6 +10,7 @@ import { useConnections } from '../../components/inbox/useConnections';
 import { useRefresh } from '../../components/inbox/useRefresh';
 import { ProGate } from '../../components/pro/ProGate';
 import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 
 function Inbox() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { mergeEvents, mergeMail, taskFrom } from '@fourmost/core/inbox';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { onDemand } from '../../components/common/onDemand';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -9,6 +8,7 @@ import { nameOf } from '../../components/inbox/itemNames';
 import { useConnections } from '../../components/inbox/useConnections';
 import { useHistory } from '../../hooks/useRecords';
 import { useGetState } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import type { Connection } from '../../services/inbox/connection';
 import { selectTaskOf } from '../../store/selectors/inbox';

@@ -10,7 +10,6 @@ import { space } from '@fourmost/theme';
 import CircleCheck from '@lucide/icons/icons/circle-check';
 import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
@@ -24,6 +23,7 @@ import { WeekChart } from '../../components/insights/WeekChart';
 import { useToday } from '../../hooks/useDates';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectOpenTasks } from '../../store/selectors/records';
 
 function ChartCard({

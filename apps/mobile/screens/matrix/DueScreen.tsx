@@ -1,13 +1,13 @@
 import { dueGroupOf, dueSoon } from '@fourmost/core/tasks';
 import CalendarCheck from '@lucide/icons/icons/calendar-check';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LongList } from '../../components/common/LongList';
 import { Screen } from '../../components/common/Screen';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useToday } from '../../hooks/useDates';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectOpenTasks } from '../../store/selectors/records';
 
 export default function DueScreen() {

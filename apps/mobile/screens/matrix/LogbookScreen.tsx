@@ -2,7 +2,6 @@ import { dayOf } from '@fourmost/core';
 import { space } from '@fourmost/theme';
 import BookCheck from '@lucide/icons/icons/book-check';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -13,6 +12,7 @@ import { TaskRow } from '../../components/tasks/TaskRow';
 import { useDates } from '../../hooks/useDates';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const FILTERS = ['ALL', 'DONE', 'ARCHIVED'] as const;
 

@@ -3,7 +3,6 @@ import { space } from '@fourmost/theme';
 import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import Plus from '@lucide/icons/icons/plus';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -18,6 +17,7 @@ import { VoiceButton } from '../../components/voice/VoiceButton';
 import { useDates } from '../../hooks/useDates';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useWelcome } from '../../hooks/useWelcome';
 
 export default function MatrixScreen() {

@@ -4,7 +4,6 @@ import ListChecks from '@lucide/icons/icons/list-checks';
 import Plus from '@lucide/icons/icons/plus';
 import X from '@lucide/icons/icons/x';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
@@ -20,6 +19,7 @@ import { QuadrantGauge } from '../../components/tasks/QuadrantGauge';
 import { SelectableTaskRow, TaskRow } from '../../components/tasks/TaskRow';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 function toggled(ids: ReadonlySet<string> | null, id: string) {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Upgrade } from '../../components/pro/ProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import { PRO_FEATURES } from '../../navigation/routes/pro.routes';
 

@@ -3,7 +3,6 @@ import FolderCheck from '@lucide/icons/icons/folder-check';
 import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import Plus from '@lucide/icons/icons/plus';
 import StickyNote from '@lucide/icons/icons/sticky-note';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Chip, ChipRow } from '../../components/common/Chip';
@@ -13,6 +12,7 @@ import { MatrixGrid } from '../../components/matrix/MatrixGrid';
 import { NewNoteButton, NoteList } from '../../components/notes/NoteList';
 import { ProjectMenu } from '../../components/projects/ProjectMenu';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import { selectNotesIn, selectOpenTasksIn } from '../../store/selectors/projects';
 

@@ -4,7 +4,6 @@ import Plus from '@lucide/icons/icons/plus';
 import StickyNote from '@lucide/icons/icons/sticky-note';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconBadge } from '../../components/common/IconBadge';
@@ -18,6 +17,7 @@ import { useLocale } from '../../hooks/useLanguage';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectNotesIn, selectProjects } from '../../store/selectors/projects';
 
 const UNFILED = { id: 'unfiled', status: 'UNFILED' } as const;

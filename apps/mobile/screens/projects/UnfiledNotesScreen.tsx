@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { NewNoteButton, NoteList } from '../../components/notes/NoteList';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export default function UnfiledNotesScreen() {
   const { t } = useTranslation();

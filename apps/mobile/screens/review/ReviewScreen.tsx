@@ -2,7 +2,6 @@ import { planBatches, startReview } from '@fourmost/core/review';
 import CircleCheckBig from '@lucide/icons/icons/circle-check-big';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -10,6 +9,7 @@ import { ReviewBatches } from '../../components/review/ReviewBatches';
 import { ReviewSummary } from '../../components/review/ReviewSummary';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector, useGetState } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 
 function Review() {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { space } from '@fourmost/theme';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AfterFirstFrame } from '../../components/common/AfterFirstFrame';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
 import { useTerms } from '../../hooks/useMatches';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Holds the query, so that a key does not draw the screen's frame again. */
 function Finder() {

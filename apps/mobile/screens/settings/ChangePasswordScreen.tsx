@@ -1,12 +1,12 @@
 import type { VerifyRequest } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { SendCodeForm } from '../../components/auth/SendCodeForm';
 import { Screen } from '../../components/common/Screen';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useUser } from '../../hooks/useRecords';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import { changePassword } from '../../store/account';
 

@@ -3,7 +3,6 @@ import CloudOff from '@lucide/icons/icons/cloud-off';
 import LogOut from '@lucide/icons/icons/log-out';
 import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconBadge } from '../../components/common/IconBadge';
@@ -15,6 +14,7 @@ import { Text } from '../../components/common/Text';
 import { useDates } from '../../hooks/useDates';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { failureText } from '../../locales/errorText';
 
 export default function DevicesScreen() {

@@ -1,6 +1,5 @@
 import Info from '@lucide/icons/icons/info';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AssistantSettings } from '../../components/assistant/AssistantSettings';
 import { AfterFirstFrame } from '../../components/common/AfterFirstFrame';
 import { RowCard } from '../../components/common/Card';
@@ -15,6 +14,7 @@ import { LeaveSettings } from '../../components/settings/LeaveSettings';
 import { LimitSettings } from '../../components/settings/LimitSettings';
 import { TransferSettings } from '../../components/transfer/TransferSettings';
 import { WidgetSettings } from '../../components/widgets/WidgetSettings';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

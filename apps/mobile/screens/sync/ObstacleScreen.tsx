@@ -2,12 +2,12 @@ import AppWindow from '@lucide/icons/icons/app-window';
 import HardDrive from '@lucide/icons/icons/hard-drive';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { restoreAccount } from '../../store/account';
 
 function OtherTab() {

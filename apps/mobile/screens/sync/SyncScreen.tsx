@@ -2,7 +2,6 @@ import { space } from '@fourmost/theme';
 import HardDrive from '@lucide/icons/icons/hard-drive';
 import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useTransition } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RowCard } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -14,6 +13,7 @@ import { FailedEdit } from '../../components/sync/FailedEdit';
 import { useSyncState } from '../../components/sync/useSyncState';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { withEngine } from '../../store/engine';
 
 function useSummary() {

@@ -1,6 +1,5 @@
 import { changedFields, creating, updating, type Task } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WithRecord } from '../../components/common/WithRecord';
 import { taskDraft, type TaskDraft } from '../../components/tasks/taskDraft';
 import { TaskForm } from '../../components/tasks/TaskForm';
@@ -8,6 +7,7 @@ import { useRecord, useSeenAtOpen } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 function EditTask({ task }: { task: Task }) {

@@ -1,12 +1,12 @@
 import { creating, field, flagsOf } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TaskDraft } from '../../components/tasks/taskDraft';
 import { TaskForm } from '../../components/tasks/TaskForm';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useGetState } from '../../hooks/useStore';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 import type { TaskPrefill } from '../../navigation/routes/task.routes';
 import type { RootState } from '../../store/rootReducer';

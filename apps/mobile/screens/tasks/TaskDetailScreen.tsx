@@ -7,7 +7,6 @@ import Pencil from '@lucide/icons/icons/pencil';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card, RowCard } from '../../components/common/Card';
 import { Chip, ChipRow } from '../../components/common/Chip';
@@ -28,6 +27,7 @@ import { TaskDetails } from '../../components/tasks/TaskDetails';
 import { WaitingCard } from '../../components/tasks/WaitingCard';
 import { useSave } from '../../hooks/useSave';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 function TaskDetail({ task }: { task: Task }) {

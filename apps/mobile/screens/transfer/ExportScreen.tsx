@@ -1,6 +1,5 @@
 import type { ItemEntity } from '@fourmost/core';
 import { writeBackup, writeContactsCsv, writeTasksCsv } from '@fourmost/core/export';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { countsText } from '../../components/transfer/countsText';
@@ -9,6 +8,7 @@ import { FORMAT_ICONS } from '../../components/transfer/formatIcons';
 import { useToday } from '../../hooks/useDates';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccountData } from '../../store/selectors/accountData';
 
 export default function ExportScreen() {

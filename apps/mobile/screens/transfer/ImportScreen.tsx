@@ -1,6 +1,5 @@
 import type { ImportPlan, Source } from '@fourmost/core/import';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
-import { useTranslation } from 'react-i18next';
 import { ImportLoading } from '../../components/transfer/ImportFrame';
 import { ImportPreview } from '../../components/transfer/ImportPreview';
 import { ImportProgress } from '../../components/transfer/ImportProgress';
@@ -11,6 +10,7 @@ import { usePickedFile } from '../../components/transfer/usePickedFile';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { errorText } from '../../locales/errorText';
 import { runImport, undoImport } from '../../store/importing';
 import { selectImportRun, type ImportRun } from '../../store/slices/importSlice';

@@ -1,5 +1,4 @@
 import Keyboard from '@lucide/icons/icons/keyboard';
-import { useTranslation } from 'react-i18next';
 import { NoKey } from '../../components/assistant/NoKey';
 import { useAiSetup } from '../../components/assistant/useAiSetup';
 import { Button } from '../../components/common/Button';
@@ -14,6 +13,7 @@ import { Upload } from '../../components/voice/Upload';
 import { useMicrophone } from '../../components/voice/useMicrophone';
 import { useVoiceCapture } from '../../components/voice/useVoiceCapture';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { transcriberOf } from '../../store/assistant/keys';
 import { selectCanReachAi } from '../../store/slices/assistantSlice';
 

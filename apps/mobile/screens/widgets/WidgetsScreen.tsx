@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -10,6 +9,7 @@ import { LockScreenPreview } from '../../components/widgets/LockScreenPreview';
 import { LockScreenTitlesRow } from '../../components/widgets/LockScreenTitlesRow';
 import { Showcase } from '../../components/widgets/Showcase';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../hooks/useTranslation';
 
 function Previews() {
   const snapshot = useAppSelector((state) => state.widgets?.snapshot);

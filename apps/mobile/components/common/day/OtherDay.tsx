@@ -1,7 +1,7 @@
 import type { Day } from '@fourmost/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../hooks/useDates';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../Button';
 import { DateTimeInput } from '../DateTimeInput';
 

@@ -1,10 +1,10 @@
 import { radius, space, tint } from '@fourmost/theme';
 import Ban from '@lucide/icons/icons/ban';
 import Plus from '@lucide/icons/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSlots } from '../../../hooks/useRecords';
 import { useColors } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import type { Zone } from './dragBoard';
