@@ -4,7 +4,7 @@ import { useIsInFront } from './useIsInFront';
 const APP_NAME = 'Fourmost';
 
 function focusHeading(screen: HTMLElement) {
-  const heading = screen.querySelector('h1');
+  const heading = screen.querySelector<HTMLElement>('[aria-level="1"]');
   if (!heading) return;
   heading.tabIndex = -1;
   heading.style.outline = 'none';

@@ -1,6 +1,6 @@
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { View } from '../components/common/View';
 import { useLayout } from '../hooks/useLayout';
 import { PlacementContext } from '../hooks/usePlacement';
 import { themedStyles } from '../hooks/useTheme';

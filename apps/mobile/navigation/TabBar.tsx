@@ -1,10 +1,10 @@
 import { radius, size, space, tint } from '@fourmost/theme';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '../components/common/BrandMark';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
+import { View } from '../components/common/View';
 import { useLayout } from '../hooks/useLayout';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslation } from '../hooks/useTranslation';

@@ -7,7 +7,8 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '../components/common/View';
 import { covered } from './covered';
 
 /** Its `layout` draws the screens. */

@@ -31,6 +31,34 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, in a layer so that any style overrules them. */
+      @layer {
+        .view,
+        .text {
+          position: relative;
+          box-sizing: border-box;
+          border: 0 solid;
+        }
+        .view {
+          display: flex;
+          flex-direction: column;
+          flex-shrink: 0;
+          align-content: flex-start;
+          align-items: stretch;
+          min-width: 0;
+          min-height: 0;
+        }
+        .text {
+          text-align: start;
+          white-space: pre-wrap;
+          overflow-wrap: break-word;
+        }
+        button {
+          margin: 0;
+          padding: 0;
+          background: none;
+        }
+      }
       [data-touchable] {
         -webkit-user-select: none;
         user-select: none;

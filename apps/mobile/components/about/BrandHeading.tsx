@@ -1,8 +1,9 @@
 import { space } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import { BrandMark } from '../common/BrandMark';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 export function BrandHeading({ level }: { level: 1 | 2 }) {
   const { t } = useTranslation();

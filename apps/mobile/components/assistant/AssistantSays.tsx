@@ -1,10 +1,11 @@
 import { BRAND, radius, space } from '@fourmost/theme';
 import Sparkles from '@lucide/icons/icons/sparkles';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { drawIcon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 export function AssistantSays({ text, isBusy }: { text: string; isBusy?: boolean }) {
   return (

@@ -2,7 +2,6 @@ import { MESSAGE_MAX } from '@fourmost/core/assistant';
 import { radius, size, space } from '@fourmost/theme';
 import ArrowUp from '@lucide/icons/icons/arrow-up';
 import Square from '@lucide/icons/icons/square';
-import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
@@ -12,6 +11,7 @@ import { draftTyped, selectDraft } from '../../store/slices/assistantSlice';
 import { Icon } from '../common/Icon';
 import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { messageInputProps } from './messageInputProps';
 import { useIsSettled } from './useIsSettled';
 

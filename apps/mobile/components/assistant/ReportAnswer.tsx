@@ -1,10 +1,11 @@
 import { fitTitle, type Suggestion } from '@fourmost/core';
 import { space } from '@fourmost/theme';
 import Flag from '@lucide/icons/icons/flag';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../common/IconButton';
+import { View } from '../common/View';
 
 /** Some mail apps open no link that is much longer. */
 const QUOTED_MAX = 800;

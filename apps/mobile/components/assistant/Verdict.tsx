@@ -1,10 +1,11 @@
 import { size, space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { useIsSettled } from './useIsSettled';
 
 interface VerdictProps {

@@ -1,6 +1,6 @@
 import { radius, size, space } from '@fourmost/theme';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -11,6 +11,7 @@ import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 
 /** The user's own data first, though the instructions were sent ahead of it. */
 function Request({

@@ -1,9 +1,10 @@
 import { size, space } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface ActionBarProps {
   actions: { icon: LucideIconData; label: string; onPress(): void }[];

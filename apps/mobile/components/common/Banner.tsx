@@ -2,12 +2,13 @@ import { radius, size, space, tint, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface BannerProps {
   icon: LucideIconData;

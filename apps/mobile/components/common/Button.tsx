@@ -1,13 +1,14 @@
 import { radius, size, space } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import { Children, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useColors } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 const INKS = {
   primary: 'onPrimary',

@@ -1,7 +1,7 @@
 import { radius, space } from '@fourmost/theme';
 import { Children } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
+import { View, type ViewProps } from './View';
 
 /** Padded, for free content. */
 export function Card({ style, ...rest }: ViewProps) {

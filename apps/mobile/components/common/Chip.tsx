@@ -1,11 +1,12 @@
 import { radius, size, space, tint, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface ChipProps {
   label: string;

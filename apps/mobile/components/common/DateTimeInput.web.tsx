@@ -1,10 +1,11 @@
 import { fonts, radius, size, space, typography } from '@fourmost/theme';
 import type { CSSProperties } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import type { DateTimeInputProps } from './DateTimeInput';
 import { Text } from './Text';
 import { FieldError } from './TextField';
+import { View } from './View';
 
 export function DateTimeInput({ mode, label, value, onChange, error }: DateTimeInputProps) {
   const colors = useColors();

@@ -1,7 +1,7 @@
 import { radius, space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
@@ -9,6 +9,7 @@ import { IconBadge } from './IconBadge';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
+import { View } from './View';
 
 interface DialogProps {
   icon: LucideIconData;

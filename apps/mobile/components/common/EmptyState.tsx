@@ -1,11 +1,12 @@
 import { space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
+import { View } from './View';
 
 interface EmptyStateProps {
   icon: LucideIconData;

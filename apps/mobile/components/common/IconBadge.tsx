@@ -1,9 +1,10 @@
 import { radius, tint, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from './Icon';
+import { View } from './View';
 
 export function TintedCircle({
   size,

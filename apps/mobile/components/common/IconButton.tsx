@@ -1,10 +1,10 @@
 import { radius, size, space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface IconButtonProps {
   icon: LucideIconData;

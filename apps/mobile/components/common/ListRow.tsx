@@ -3,12 +3,13 @@ import type { LucideIconData } from '@lucide/icons';
 import Check from '@lucide/icons/icons/check';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useLayout } from '../../hooks/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface RowProps {
   title: string;

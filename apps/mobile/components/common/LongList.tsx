@@ -1,23 +1,14 @@
 import { space } from '@fourmost/theme';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CardSlice } from './Card';
 import { Section } from './Section';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
-/** In points. FlashList's default in a browser is twice this. */
-const DRAWN_AHEAD = 250;
-
-interface LongListProps<T> extends Pick<
-  FlashListProps<T>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'refreshControl'
-> {
-  items: readonly T[];
+interface LongListProps<T> extends Omit<VirtualListProps<T>, 'renderItem' | 'contentStyle'> {
   renderRow(item: T): ReactElement;
   /** Neighbours with the same heading share a card under it. */
   headingOf?(item: T): string;
-  /** What the items were found by. A new one goes back to the top. */
-  query?: unknown;
 }
 
 /** Rows in cards, of which only those in sight are drawn. For a `Screen` with `scrolls={false}`. */
@@ -25,12 +16,8 @@ export function LongList<T extends { id: string }>({
   items,
   renderRow,
   headingOf,
-  query,
   ...list
 }: LongListProps<T>) {
-  const scroller = useRef<FlashListRef<T>>(null);
-  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
-
   function renderItem({ item, index }: { item: T; index: number }) {
     const heading = headingOf?.(item);
     const joins = (neighbour: T | undefined) => !!neighbour && headingOf?.(neighbour) === heading;
@@ -46,17 +33,11 @@ export function LongList<T extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...list}
-      ref={scroller}
-      data={items}
-      drawDistance={DRAWN_AHEAD}
+      items={items}
       renderItem={renderItem}
-      keyExtractor={(item) => item.id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={headingOf ? styles.headed : styles.plain}
+      contentStyle={headingOf ? styles.headed : styles.plain}
     />
   );
 }

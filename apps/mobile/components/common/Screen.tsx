@@ -1,6 +1,6 @@
 import { size, space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useArrival } from '../../hooks/useArrival';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
@@ -8,6 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { usePlacement } from '../../hooks/usePlacement';
 import { useColors } from '../../hooks/useTheme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { View } from './View';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   children: ReactNode;

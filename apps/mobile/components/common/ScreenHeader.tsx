@@ -3,7 +3,6 @@ import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import X from '@lucide/icons/icons/x';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlacement } from '../../hooks/usePlacement';
@@ -11,6 +10,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface ScreenHeaderProps {
   title: string;

@@ -1,7 +1,8 @@
 import { space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from './Text';
+import { View } from './View';
 
 /** A label in capitals over its content. Without content, a heading in a long list. */
 export function Section({ title, children }: { title: string; children?: ReactNode }) {

@@ -1,7 +1,7 @@
 import { radius, space } from '@fourmost/theme';
 import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { useLayout } from '../../hooks/useLayout';
@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
+import { View } from './View';
 
 interface SheetProps {
   title: string;

@@ -1,9 +1,9 @@
 import { space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SHORTCUTS } from '../../navigation/shortcuts';
 import { Text } from './Text';
+import { View } from './View';
 
 /** Each of a browser's shortcut keys, with where it leads. */
 export function ShortcutHints() {

@@ -1,7 +1,7 @@
 import { radius, space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import { View } from './View';
 
 const LINE_WIDTHS = ['62%', '44%', '70%', '52%'] as const;
 

@@ -1,8 +1,9 @@
 import type { Quadrant } from '@fourmost/core';
 import { tint } from '@fourmost/theme';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
+import { View } from './View';
 
 interface SlotMeterProps {
   quadrant: Quadrant;

@@ -1,10 +1,11 @@
 import { space } from '@fourmost/theme';
 import Minus from '@lucide/icons/icons/minus';
 import Plus from '@lucide/icons/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { View } from './View';
 
 interface StepperProps {
   value: number;

@@ -1,8 +1,9 @@
 import { typography, type ColorName, type TextVariant } from '@fourmost/theme';
-import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
+import { BareText, type BareTextProps } from './BareText';
 
-interface Props extends TextProps {
+interface Props extends BareTextProps {
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
@@ -23,7 +24,7 @@ export function Text({
 }: Props) {
   const inks = useInks();
   return (
-    <NativeText
+    <BareText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[

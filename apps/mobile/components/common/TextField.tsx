@@ -1,10 +1,11 @@
 import { fonts, radius, size, space, tint, typography } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import type { ViewProps } from './View';
 
 export interface TouchableProps extends ViewProps {
   /** The accessible name. It starts with the visible text, if there is any. */

@@ -4,7 +4,7 @@ import { space } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import Mail from '@lucide/icons/icons/mail';
 import Phone from '@lucide/icons/icons/phone';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../common/Avatar';
@@ -12,6 +12,7 @@ import { Button, ButtonRow } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { dotted } from '../search/RecordRow';
 import { useLastContact } from './useLastContact';
 

@@ -5,7 +5,7 @@ import { space } from '@fourmost/theme';
 import ArrowDownAZ from '@lucide/icons/icons/arrow-down-a-z';
 import Hourglass from '@lucide/icons/icons/hourglass';
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useMatches, useTerms } from '../../hooks/useMatches';
 import { useAppSelector } from '../../hooks/useStore';
@@ -14,6 +14,7 @@ import { selectLastContacts } from '../../store/selectors/crm';
 import { Chip, ChipRow } from '../common/Chip';
 import { LongList } from '../common/LongList';
 import { SearchField } from '../common/SearchField';
+import { View } from '../common/View';
 import { BestFew, ResultsPage, SCREENFUL } from '../search/BestFew';
 import { NoMatches } from '../search/NoMatches';
 import { ContactRow } from './ContactRow';
@@ -72,7 +73,7 @@ export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
     terms.length === 0 || terms === shownInFull ? (
       <LongList
         items={ordered}
-        ListHeaderComponent={isCramped ? <View style={styles.orders}>{orders}</View> : null}
+        header={isCramped ? <View style={styles.orders}>{orders}</View> : null}
         // Recycled rows would keep their old order for the keyboard and screen readers.
         key={order + query}
         headingOf={headingOf}

@@ -9,7 +9,7 @@ import {
 } from '@fourmost/core/inbox';
 import { space } from '@fourmost/theme';
 import { useMemo, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useHistory } from '../../hooks/useRecords';
 import { useColors } from '../../hooks/useTheme';
@@ -18,6 +18,7 @@ import type { Connection } from '../../services/inbox/connection';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { LongList } from '../common/LongList';
+import { View } from '../common/View';
 import { EventRow } from './EventRow';
 import { FetchStatus } from './FetchStatus';
 import { InboxBanners } from './InboxBanners';
@@ -94,7 +95,7 @@ export function ItemList({ connections, isRefreshing, onRefresh }: ItemListProps
           colors={[primary]}
         />
       }
-      ListHeaderComponent={
+      header={
         <View style={styles.head}>
           <InboxBanners connections={connections} />
           {hasFetched('calendar') && (
@@ -107,7 +108,7 @@ export function ItemList({ connections, isRefreshing, onRefresh }: ItemListProps
           )}
         </View>
       }
-      ListFooterComponent={<FetchStatus connections={connections} />}
+      footer={<FetchStatus connections={connections} />}
     />
   );
 }

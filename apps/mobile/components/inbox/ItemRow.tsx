@@ -2,11 +2,12 @@ import type { InboxItem } from '@fourmost/core/inbox';
 import { pageOf } from '@fourmost/core/source';
 import { space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { nameOf } from './itemNames';
 import { ItemTask } from './ItemTask';
 

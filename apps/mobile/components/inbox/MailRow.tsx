@@ -1,12 +1,12 @@
 import { dayOf, daysBetween } from '@fourmost/core';
 import type { MailItem } from '@fourmost/core/inbox';
 import { radius } from '@fourmost/theme';
-import { View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../common/Avatar';
+import { View } from '../common/View';
 import { senderOf } from './itemNames';
 import { ItemRow } from './ItemRow';
 

@@ -1,12 +1,12 @@
 import type { Day } from '@fourmost/core';
 import { eventsOn, weekOf, type EventItem } from '@fourmost/core/inbox';
 import { radius, size, space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { themedStyles, useColors } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 
 interface WeekStripProps {
   chosen: Day;

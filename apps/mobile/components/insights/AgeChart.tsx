@@ -1,9 +1,9 @@
 import { totalOf, type openByAge } from '@fourmost/core/insights';
 import { space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { TallyBar } from './TallyBar';
 import { tallyText } from './TallyLegend';
 

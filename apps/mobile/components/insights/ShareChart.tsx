@@ -1,10 +1,11 @@
 import { WEEKS_SHOWN } from '@fourmost/core/insights';
 import { space, tint } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 const RING = { cx: 50, cy: 50, r: 43, fill: 'none', strokeWidth: 12 };
 const ROUND = 2 * Math.PI * RING.r;

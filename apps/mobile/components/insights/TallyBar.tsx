@@ -1,7 +1,8 @@
 import { QUADRANTS } from '@fourmost/core';
 import type { Tally } from '@fourmost/core/insights';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
+import { View } from '../common/View';
 
 /** A bar in parts, always in the quadrants' order and with gaps, so that it reads without colour. */
 export function TallyBar({ tally, style }: { tally: Tally; style: StyleProp<ViewStyle> }) {

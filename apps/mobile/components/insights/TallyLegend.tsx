@@ -2,10 +2,11 @@ import { QUADRANTS } from '@fourmost/core';
 import { totalOf, type Tally } from '@fourmost/core/insights';
 import { space } from '@fourmost/theme';
 import type { TFunction } from 'i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../common/Chip';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
+import { View } from '../common/View';
 
 /** A bar in words: "5 tasks, Do Now 2, Plan 3". */
 export const tallyText = (t: TFunction, tally: Tally) =>

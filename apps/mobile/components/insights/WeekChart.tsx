@@ -1,10 +1,10 @@
 import { totalOf, type finishedByWeek } from '@fourmost/core/insights';
 import { space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { TallyBar } from './TallyBar';
 import { tallyText } from './TallyLegend';
 

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Display, { AstRenderer, renderRules } from 'react-native-markdown-display';
+import { View } from '../common/View';
 import { markdownIt, pagesOf } from './parse';
 import { rules } from './rules';
 import { useMarkdownStyles } from './styles';

@@ -1,8 +1,8 @@
 import Square from '@lucide/icons/icons/square';
 import SquareCheck from '@lucide/icons/icons/square-check';
-import { View, type ViewProps } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../common/Icon';
+import { View, type ViewProps } from '../common/View';
 
 /** The `[ ]` or `[x]` that starts a list item. */
 export function TickBox({ isTicked, style }: { isTicked: boolean } & Pick<ViewProps, 'style'>) {

@@ -1,7 +1,9 @@
 import type { TextVariant } from '@fourmost/theme';
-import { ScrollView, Text as Span, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
+import { Span } from '../common/BareText';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { Link } from './Link';
 import { TickBox } from './TickBox';
 
@@ -95,6 +97,12 @@ const box = (style: string): RenderFunction =>
     );
   };
 
+const emphasis: RenderFunction = (node, children, _parents, styles) => (
+  <Span key={node.key} style={styles[node.type]}>
+    {children}
+  </Span>
+);
+
 /** Words are bare strings inside one `Text` per block, which keeps a long note light. */
 export const rules: RenderRules = {
   body: box('blocks'),
@@ -121,7 +129,11 @@ export const rules: RenderRules = {
       {children}
     </Text>
   ),
+  strong: emphasis,
+  em: emphasis,
+  s: emphasis,
   inline: (_node, children) => children,
+  textgroup: (_node, children) => children,
   text: (node, _children, parents) =>
     openingOf(parents[2]) === node ? node.content.replace(TICK_BOX, '') : node.content,
   softbreak: () => '\n',

@@ -3,7 +3,7 @@ import { nextInLine } from '@fourmost/core/tasks';
 import { space } from '@fourmost/theme';
 import Hourglass from '@lucide/icons/icons/hourglass';
 import X from '@lucide/icons/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useDates';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTaskActions } from '../../hooks/useTaskActions';
@@ -14,6 +14,7 @@ import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
+import { View } from '../common/View';
 
 function selectOffer(state: RootState) {
   const { today } = state.device;

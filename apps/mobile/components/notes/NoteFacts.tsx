@@ -4,11 +4,12 @@ import { space } from '@fourmost/theme';
 import ChevronDown from '@lucide/icons/icons/chevron-down';
 import Folder from '@lucide/icons/icons/folder';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRecord } from '../../hooks/useRecords';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { RecordPicker } from '../search/RecordField';
 import { useDraftState } from './useNoteDraft';
 

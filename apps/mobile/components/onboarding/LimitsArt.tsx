@@ -1,12 +1,13 @@
 import { LIMITED_QUADRANTS, limitOf } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useUser } from '../../hooks/useRecords';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../common/Card';
 import { QuadrantChip } from '../common/QuadrantChip';
 import { SlotMeter, slotsText } from '../common/SlotMeter';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 const FILLED = { DO_NOW: 0.6, PLAN: 1, DELEGATE: 0.4 };
 

@@ -1,11 +1,12 @@
 import { QUADRANTS } from '@fourmost/core';
 import { radius, space, tint } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../common/Icon';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 export function MatrixArt() {
   const { t } = useTranslation();

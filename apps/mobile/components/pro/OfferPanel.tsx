@@ -1,13 +1,14 @@
 import { space } from '@fourmost/theme';
 import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import Smartphone from '@lucide/icons/icons/smartphone';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { failureText } from '../../locales/errorText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { useBillingAnswer } from './useBillingAnswer';
 
 interface OfferPanelProps {

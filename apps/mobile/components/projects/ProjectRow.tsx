@@ -3,7 +3,7 @@ import { radius, space, tint } from '@fourmost/theme';
 import Folder from '@lucide/icons/icons/folder';
 import FolderCheck from '@lucide/icons/icons/folder-check';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useHistory } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
@@ -17,6 +17,7 @@ import {
 import { IconBadge } from '../common/IconBadge';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { dotted } from '../search/RecordRow';
 
 export function ProjectRow({ project: { id, name, status } }: { project: Project }) {

@@ -1,6 +1,6 @@
 import { dateOf } from '@fourmost/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -8,6 +8,7 @@ import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { Chip, ChipRow } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { View } from '../common/View';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 /** On the day that clocks go forward, today would lack one of its hours. */

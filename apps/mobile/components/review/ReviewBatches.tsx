@@ -6,7 +6,7 @@ import {
   type ReviewSession,
 } from '@fourmost/core/review';
 import { space } from '@fourmost/theme';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AiFailure } from '../assistant/AiFailure';
@@ -15,6 +15,7 @@ import { QuadrantChip } from '../common/QuadrantChip';
 import { Screen } from '../common/Screen';
 import { SlotMeter } from '../common/SlotMeter';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { Pager } from './Pager';
 import { ReviewCard } from './ReviewCard';
 import { useReviewNotes } from './useReviewNotes';

@@ -4,7 +4,6 @@ import type { Outcome } from '@fourmost/core/review';
 import { radius, size, space } from '@fourmost/theme';
 import Sparkles from '@lucide/icons/icons/sparkles';
 import X from '@lucide/icons/icons/x';
-import { View } from 'react-native';
 import { useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { themedStyles } from '../../hooks/useTheme';
@@ -15,6 +14,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import type { Note } from './useReviewNotes';
 
 interface ReviewNoteProps {

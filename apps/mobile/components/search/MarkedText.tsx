@@ -1,8 +1,8 @@
 import { rangesIn, type Terms } from '@fourmost/core/search';
 import { fonts, tint } from '@fourmost/theme';
 import type { ComponentProps } from 'react';
-import { Text as Span } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
+import { Span } from '../common/BareText';
 import { Text } from '../common/Text';
 
 interface MarkedTextProps extends ComponentProps<typeof Text> {

@@ -3,7 +3,7 @@ import { matchContacts, matchProjects } from '@fourmost/core/search';
 import { space } from '@fourmost/theme';
 import Plus from '@lucide/icons/icons/plus';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLanguage';
 import { useMatches, useTerms } from '../../hooks/useMatches';
 import { usePro } from '../../hooks/usePro';
@@ -19,6 +19,7 @@ import { LongList } from '../common/LongList';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 interface RecordPickerProps {
   entity: 'project' | 'contact';

@@ -1,10 +1,11 @@
 import type { Terms } from '@fourmost/core/search';
 import { size, space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { MarkedText } from './MarkedText';
 
 interface RecordRowProps {

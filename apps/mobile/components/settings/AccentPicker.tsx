@@ -1,12 +1,13 @@
 import { ACCENTS, radius, size, type Accent } from '@fourmost/theme';
 import Check from '@lucide/icons/icons/check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { ChoiceRow } from './ChoiceRow';
 
 export function AccentPicker() {

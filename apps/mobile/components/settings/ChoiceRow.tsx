@@ -1,7 +1,8 @@
 import { space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 interface ChoiceRowProps {
   title: string;

@@ -1,6 +1,6 @@
 import { DO_NOW_LIMIT, updating } from '@fourmost/core';
 import { space } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSlots, useUser } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -9,6 +9,7 @@ import { SettingsCard } from '../common/SettingsCard';
 import { SlotMeter } from '../common/SlotMeter';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 export function LimitSettings() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { radius, space } from '@fourmost/theme';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 const FOLDED_LINES = 6;
 const FOLDED_CHARS = 500;

@@ -3,11 +3,12 @@ import CloudAlert from '@lucide/icons/icons/cloud-exclamation-point';
 import HardDrive from '@lucide/icons/icons/hard-drive';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { Chip } from '../common/Chip';
+import { View } from '../common/View';
 import { useSyncState } from './useSyncState';
 
 /** Most edits are sent sooner than this, and should not make the screen jump. */

@@ -3,7 +3,6 @@ import { radius, space, tint } from '@fourmost/theme';
 import Check from '@lucide/icons/icons/check';
 import Star from '@lucide/icons/icons/star';
 import Zap from '@lucide/icons/icons/zap';
-import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -12,6 +11,7 @@ import { Icon } from '../common/Icon';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { QuadrantGauge } from './QuadrantGauge';
 
 const FLAGS = [

@@ -1,6 +1,6 @@
 import type { Quadrant } from '@fourmost/core';
 import { radius, space, tint } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useSlots } from '../../hooks/useRecords';
 import { useColors } from '../../hooks/useTheme';
@@ -8,6 +8,7 @@ import { Icon } from '../common/Icon';
 import { QUADRANT_ICONS } from '../common/quadrantIcons';
 import { SlotMeter, slotsText } from '../common/SlotMeter';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 interface QuadrantGaugeProps {
   quadrant: Quadrant;

@@ -1,8 +1,9 @@
 import { radius, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from '../common/Icon';
+import { View } from '../common/View';
 
 /** A tick box, filled while it has a `mark`. Round ones finish a task; square ones do not. */
 export function Ring({

@@ -3,13 +3,14 @@ import { size, space } from '@fourmost/theme';
 import Check from '@lucide/icons/icons/check';
 import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { Ring } from './Ring';
 import { StepField } from './StepField';
 

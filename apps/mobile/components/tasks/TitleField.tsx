@@ -5,13 +5,15 @@ import Folder from '@lucide/icons/icons/folder';
 import Repeat from '@lucide/icons/icons/repeat';
 import X from '@lucide/icons/icons/x';
 import { Fragment, useEffect, useRef } from 'react';
-import { Text as NativeText, View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useRecord } from '../../hooks/useRecords';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import { Span } from '../common/BareText';
 import { Chip, ChipRow } from '../common/Chip';
 import { TextField, type TextFieldProps } from '../common/TextField';
+import { View } from '../common/View';
 import { useRepeatText } from './useRepeatText';
 
 const ICONS = { date: Calendar, repeat: Repeat, project: Folder };
@@ -64,7 +66,7 @@ export function TitleField({ phrases, onDismiss, ...field }: TitleFieldProps) {
       {inOrder.map(({ kind, start, end }, index) => (
         <Fragment key={kind}>
           {field.value.slice(inOrder[index - 1]?.end, start)}
-          <NativeText style={styles.mark}>{field.value.slice(start, end)}</NativeText>
+          <Span style={styles.mark}>{field.value.slice(start, end)}</Span>
         </Fragment>
       ))}
       {field.value.slice(inOrder.at(-1)?.end)}

@@ -1,8 +1,8 @@
 import { radius, size, space, tint } from '@fourmost/theme';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { View } from '../common/View';
 import { useRepeatText } from './useRepeatText';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];

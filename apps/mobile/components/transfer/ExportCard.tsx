@@ -1,7 +1,7 @@
 import { space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -10,6 +10,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 interface ExportCardProps {
   kind: 'backup' | 'tasks' | 'contacts';

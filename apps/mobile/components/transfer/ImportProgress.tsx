@@ -1,10 +1,10 @@
 import { radius, space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import type { ImportRun } from '../../store/slices/importSlice';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { ImportFrame } from './ImportFrame';
 
 export function ImportProgress({ run }: { run: ImportRun }) {

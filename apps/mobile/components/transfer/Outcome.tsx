@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../common/EmptyState';
+import { View } from '../common/View';
 
 /** How an import ended. It takes the place of the button that had the focus, so it is announced. */
 export function Outcome(props: ComponentProps<typeof EmptyState>) {

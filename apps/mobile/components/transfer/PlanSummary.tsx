@@ -1,11 +1,12 @@
 import { QUADRANTS, limitOf } from '@fourmost/core';
 import type { ImportPlan } from '@fourmost/core/import';
 import { radius, space } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { QuadrantGauge } from '../tasks/QuadrantGauge';
 import { countsText } from './countsText';
 import { FirstRows } from './FirstRows';

@@ -2,10 +2,11 @@ import { motion, radius, space, tint } from '@fourmost/theme';
 import Mic from '@lucide/icons/icons/mic';
 import Square from '@lucide/icons/icons/square';
 import { useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../common/Icon';
+import { View } from '../common/View';
 
 /** A shorter press is a tap, after which the recording runs until the next. */
 const HOLD_MS = 400;

@@ -1,5 +1,4 @@
 import { radius, space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -8,6 +7,7 @@ import { selectCanReachAi } from '../../store/slices/assistantSlice';
 import { OutOfReach } from '../assistant/OutOfReach';
 import { FailureBanner } from '../common/FailureBanner';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { RecordButton } from './RecordButton';
 import {
   LEVELS_SHOWN,

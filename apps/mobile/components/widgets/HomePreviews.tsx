@@ -2,11 +2,11 @@ import type { WidgetSnapshot } from '@fourmost/core/widgets';
 import { radius, space } from '@fourmost/theme';
 import Plus from '@lucide/icons/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 import { PreviewTile } from './PreviewTile';
 
 interface PreviewProps {

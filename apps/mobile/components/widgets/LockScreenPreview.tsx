@@ -1,8 +1,8 @@
 import type { WidgetSnapshot } from '@fourmost/core/widgets';
 import { radius, space } from '@fourmost/theme';
-import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 export function LockScreenPreview({ snapshot }: { snapshot: WidgetSnapshot }) {
   const styles = useStyles();

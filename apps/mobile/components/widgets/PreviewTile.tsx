@@ -1,9 +1,10 @@
 import type { WidgetQuadrant } from '@fourmost/core/widgets';
 import { radius, space, tint } from '@fourmost/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useTheme';
 import { SlotMeter } from '../common/SlotMeter';
 import { Text } from '../common/Text';
+import { View } from '../common/View';
 
 interface PreviewTileProps {
   quadrant: WidgetQuadrant;

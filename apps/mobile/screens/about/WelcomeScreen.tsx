@@ -1,10 +1,10 @@
 import { radius, space } from '@fourmost/theme';
 import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
+import { View } from '../../components/common/View';
 import { LimitsArt } from '../../components/onboarding/LimitsArt';
 import { MatrixArt } from '../../components/onboarding/MatrixArt';
 import { ReviewArt } from '../../components/onboarding/ReviewArt';

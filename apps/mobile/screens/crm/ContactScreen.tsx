@@ -3,7 +3,7 @@ import { space } from '@fourmost/theme';
 import Pencil from '@lucide/icons/icons/pencil';
 import Plus from '@lucide/icons/icons/plus';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card, RowCard } from '../../components/common/Card';
 import { DeleteRow } from '../../components/common/DeleteRow';
@@ -12,6 +12,7 @@ import { LongList } from '../../components/common/LongList';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
+import { View } from '../../components/common/View';
 import { WithRecord } from '../../components/common/WithRecord';
 import { ActivityRow } from '../../components/crm/ActivityRow';
 import { ContactCard } from '../../components/crm/ContactCard';
@@ -58,7 +59,7 @@ function ContactDetail({ contact }: { contact: Contact }) {
         items={activities}
         headingOf={() => t('crm.timeline')}
         renderRow={(activity) => <TimelineRow activity={activity} />}
-        ListHeaderComponent={
+        header={
           <View style={styles.block}>
             <ContactCard contact={contact} />
             <LinkedTasks
@@ -69,7 +70,7 @@ function ContactDetail({ contact }: { contact: Contact }) {
             />
           </View>
         }
-        ListFooterComponent={
+        footer={
           <View style={styles.block}>
             {activities.length === 0 && (
               <Section title={t('crm.timeline')}>

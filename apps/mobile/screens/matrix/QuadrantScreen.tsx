@@ -4,7 +4,7 @@ import ListChecks from '@lucide/icons/icons/list-checks';
 import Plus from '@lucide/icons/icons/plus';
 import X from '@lucide/icons/icons/x';
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -12,6 +12,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { LongList } from '../../components/common/LongList';
 import { QUADRANT_ICONS } from '../../components/common/quadrantIcons';
 import { Screen } from '../../components/common/Screen';
+import { View } from '../../components/common/View';
 import { SelectionBar } from '../../components/matrix/SelectionBar';
 import { useQuadrantTasks } from '../../components/matrix/useQuadrantTasks';
 import { useTaskFilters } from '../../components/matrix/useTaskFilters';
@@ -102,7 +103,7 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
           items={shown}
           query={chosen?.id}
           // With large text a pinned head would leave the rows no room.
-          ListHeaderComponent={isCramped ? head : null}
+          header={isCramped ? head : null}
           renderRow={(task) =>
             selectedIds ? (
               <SelectableTaskRow

@@ -75,7 +75,7 @@ export default function ProjectsScreen() {
     >
       <LongList
         items={rows}
-        ListHeaderComponent={projects.length === 0 ? inPlaceOfProjects : null}
+        header={projects.length === 0 ? inPlaceOfProjects : null}
         headingOf={({ status }) => t(`projects.groups.${status}`)}
         renderRow={(row) =>
           row.status === 'UNFILED' ? <UnfiledRow /> : <ProjectRow project={row} />

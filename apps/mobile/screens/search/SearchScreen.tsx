@@ -1,9 +1,10 @@
 import { space } from '@fourmost/theme';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AfterFirstFrame } from '../../components/common/AfterFirstFrame';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
+import { View } from '../../components/common/View';
 import { SearchResults } from '../../components/search/SearchResults';
 import { useTerms } from '../../hooks/useMatches';
 import { useTranslation } from '../../hooks/useTranslation';

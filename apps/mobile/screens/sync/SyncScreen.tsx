@@ -56,7 +56,7 @@ export default function SyncScreen() {
         items={failures}
         headingOf={() => t('sync.failed.heading')}
         renderRow={(failure) => <FailedEdit key={failure.id} failure={failure} />}
-        ListHeaderComponent={
+        header={
           isAllWell ? null : (
             <RowCard style={styles.summary}>
               <ListRow

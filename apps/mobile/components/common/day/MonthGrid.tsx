@@ -4,13 +4,14 @@ import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { addMonths } from 'date-fns/addMonths';
 import { useLayoutEffect, useRef, type KeyboardEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDates } from '../../../hooks/useDates';
 import { useLayout } from '../../../hooks/useLayout';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { View } from '../View';
 import { DayCell } from './DayCell';
 
 /** Always six, so that the arrows stay under the pointer from month to month. */

@@ -1,12 +1,13 @@
 import { radius, space, tint } from '@fourmost/theme';
 import Ban from '@lucide/icons/icons/ban';
 import Plus from '@lucide/icons/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSlots } from '../../../hooks/useRecords';
 import { useColors } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
+import { View } from '../../common/View';
 import type { Zone } from './dragBoard';
 
 /** Lies over a quadrant while a task is in the air, and says whether it has room. */

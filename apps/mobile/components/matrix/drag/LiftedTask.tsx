@@ -1,7 +1,7 @@
 import type { Task } from '@fourmost/core';
 import { motion, radius, tint } from '@fourmost/theme';
-import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/useTheme';
+import { View } from '../../common/View';
 import { TaskRow } from '../../tasks/TaskRow';
 
 const WIDTH = 190;

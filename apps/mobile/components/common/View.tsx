@@ -1,0 +1,15 @@
+import type { ComponentType, Ref } from 'react';
+import { View as NativeView, type ViewProps as NativeViewProps } from 'react-native';
+
+export type AriaProp = 'role' | Extract<keyof NativeViewProps, `aria-${string}`>;
+
+export type ViewProps = Pick<
+  NativeViewProps,
+  AriaProp | 'accessible' | 'children' | 'style' | 'tabIndex'
+>;
+
+/**
+ * A box that is neither measured nor touched, which in a browser lets it be a bare element. For
+ * those two, take React Native's own.
+ */
+export const View: ComponentType<ViewProps & { ref?: Ref<never> }> = NativeView;
