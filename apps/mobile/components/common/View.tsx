@@ -12,4 +12,4 @@ export type ViewProps = Pick<
  * A box that is neither measured nor touched, which in a browser lets it be a bare element. For
  * those two, take React Native's own.
  */
-export const View: ComponentType<ViewProps & { ref?: Ref<never> }> = NativeView;
+export const View: ComponentType<ViewProps & { ref?: Ref<NativeView> }> = NativeView;
