@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useIsInFront } from './useIsInFront';
 
 const APP_NAME = 'Fourmost';
@@ -9,6 +9,16 @@ function focusHeading(screen: HTMLElement) {
   heading.tabIndex = -1;
   heading.style.outline = 'none';
   heading.focus({ preventScroll: true });
+}
+
+/** Returns the way to call it off. */
+function afterPaint(work: () => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const request = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(request);
+    clearTimeout(timer);
+  };
 }
 
 /**
@@ -34,15 +44,22 @@ export function useArrival(title: string | undefined) {
   useEffect(() => {
     const screen = frame.current;
     if (!isInFront || !screen) return;
-    // A frame later, the navigator has uncovered the screen.
-    const request = requestAnimationFrame(() => {
+    // Moving the focus takes a while, and the screen can be seen without it.
+    return afterPaint(() => {
       const hasFocus = () => screen.contains(document.activeElement);
       if (hasFocus() || document.querySelector('[aria-modal]')) return;
       lastFocused.current?.focus({ preventScroll: true });
       if (!hasFocus()) focusHeading(screen);
     });
-    return () => cancelAnimationFrame(request);
   }, [isInFront]);
+
+  useLayoutEffect(() => {
+    const screen = frame.current;
+    // Chrome searches the whole page for a place for a caret that has lost its field.
+    return () => {
+      if (screen?.contains(document.activeElement)) getSelection()?.removeAllRanges();
+    };
+  }, []);
 
   return frame;
 }

@@ -45,4 +45,4 @@ function TabNavigator(props: Required<PropsWithChildren>) {
 export const Stack = createNavigatorFactory(StackNavigator)();
 export const Tabs = createNavigatorFactory(TabNavigator)();
 
-const styles = StyleSheet.create({ scenes: { flex: 1 } });
+const styles = StyleSheet.create({ scenes: { position: 'relative', flex: 1 } });

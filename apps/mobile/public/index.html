@@ -35,7 +35,6 @@
       @layer {
         .view,
         .text {
-          position: relative;
           box-sizing: border-box;
           border: 0 solid;
         }

@@ -2,8 +2,8 @@ import { BRAND, radius, space } from '@fourmost/theme';
 import Sparkles from '@lucide/icons/icons/sparkles';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { drawIcon } from '../common/Icon';
+import { Spinner } from '../common/Spinner';
 import { Text } from '../common/Text';
 import { View } from '../common/View';
 
@@ -18,7 +18,7 @@ export function AssistantSays({ text, isBusy }: { text: string; isBusy?: boolean
         style={styles.avatar}
       >
         {isBusy ? (
-          <ActivityIndicator size={16} color={BRAND.onGradient} />
+          <Spinner size={16} color={BRAND.onGradient} />
         ) : (
           drawIcon(Sparkles, 16, BRAND.onGradient)
         )}

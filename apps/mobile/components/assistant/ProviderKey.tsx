@@ -3,7 +3,6 @@ import Cpu from '@lucide/icons/icons/cpu';
 import PlugZap from '@lucide/icons/icons/plug-zap';
 import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -16,6 +15,7 @@ import { RowCard } from '../common/Card';
 import { FailureBanner } from '../common/FailureBanner';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { Spinner } from '../common/Spinner';
 import { aiFailureText } from './aiFailureText';
 import { KeyForm } from './KeyForm';
 import { ModelSheet } from './ModelSheet';
@@ -77,9 +77,7 @@ export function ProviderKey({ provider, model, startsAtModels }: ProviderKeyProp
             <ListRow
               icon={PlugZap}
               title={t('assistant.settings.test')}
-              trailing={
-                call.isBusy && <ActivityIndicator aria-label={t('common.loading')} size={18} />
-              }
+              trailing={call.isBusy && <Spinner aria-label={t('common.loading')} size={18} />}
               onPress={() =>
                 run(
                   (signal) => testKey(provider, signal),

@@ -2,10 +2,10 @@ import { radius, size, space } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import { Children, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useColors } from '../../hooks/useTheme';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { View } from './View';
@@ -58,7 +58,7 @@ export function Button({
       ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={colors[ink]} />
+        <Spinner aria-hidden size={18} color={colors[ink]} />
       ) : (
         icon && !isCramped && <Icon icon={icon} size={18} color={ink} />
       )}

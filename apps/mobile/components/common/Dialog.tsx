@@ -1,13 +1,13 @@
 import { radius, space, type ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import { IconBadge } from './IconBadge';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
+import { ScrollView } from './ScrollView';
 import { Text } from './Text';
 import { View } from './View';
 
@@ -59,6 +59,7 @@ export function Dialog({ icon, color, title, onClose, children, foot }: DialogPr
 
 const useStyles = themedStyles((colors) => ({
   centre: {
+    position: 'relative',
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

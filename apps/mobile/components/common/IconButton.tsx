@@ -29,7 +29,12 @@ export function IconButton({
   return (
     <Touchable
       {...rest}
-      style={[styles.button, outlined && styles.outlined, rest.disabled && styles.disabled]}
+      style={[
+        styles.button,
+        count > 0 && styles.counted,
+        outlined && styles.outlined,
+        rest.disabled && styles.disabled,
+      ]}
     >
       <Icon icon={icon} size={22} color={color} />
       {count > 0 && (
@@ -59,6 +64,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
   },
   disabled: { opacity: 0.35 },
+  counted: { position: 'relative' },
   count: {
     position: 'absolute',
     top: 3,

@@ -3,15 +3,14 @@ import type { LucideIconData } from '@lucide/icons';
 import Check from '@lucide/icons/icons/check';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { Switch } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { View } from './View';
 
-interface RowProps {
+export interface RowProps {
   title: string;
   subtitle?: string | null;
   /** Shown at the end, as a setting's present value. */
@@ -91,30 +90,6 @@ export function OptionRow({
         trailing={selected && <Icon icon={Check} color="primary" />}
       />
     </Touchable>
-  );
-}
-
-export function SwitchRow({
-  isOn,
-  onChange,
-  ...row
-}: RowProps & { isOn: boolean; onChange(isOn: boolean): void }) {
-  return (
-    <ListRow
-      {...row}
-      trailing={
-        <>
-          {/* For a thumb the whole row is the switch. Keyboards and screen readers get the real one. */}
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onChange(!isOn)}
-            style={StyleSheet.absoluteFill}
-          />
-          <Switch aria-label={row.title} value={isOn} onValueChange={onChange} />
-        </>
-      }
-    />
   );
 }
 

@@ -1,13 +1,15 @@
 import { size, space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useArrival } from '../../hooks/useArrival';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlacement } from '../../hooks/usePlacement';
 import { useColors } from '../../hooks/useTheme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollView } from './ScrollView';
 import { View } from './View';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -53,7 +55,7 @@ export function Screen({
       aria-label={title}
       style={[styles.fill, frame]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         {title !== undefined && <ScreenHeader title={title} {...header} />}
         {scrolls ? (
           <ScrollView
@@ -69,7 +71,7 @@ export function Screen({
           <View style={[column, styles.fill]}>{children}</View>
         )}
         {!!footer && <View style={[column, styles.footer, gutters]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

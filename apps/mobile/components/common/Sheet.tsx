@@ -1,7 +1,6 @@
 import { radius, space } from '@fourmost/theme';
 import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInSight } from '../../hooks/useFieldInSight';
 import { useLayout } from '../../hooks/useLayout';
@@ -10,6 +9,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
+import { ScrollView } from './ScrollView';
 import { Text } from './Text';
 import { View } from './View';
 
@@ -69,7 +69,13 @@ export function Sheet({ title, onClose, children, scrolls = true }: SheetProps) 
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  stage: {
+    position: 'relative',
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   wideStage: { justifyContent: 'center' },
   sheet: {
     width: '100%',

@@ -10,6 +10,7 @@ export type ViewProps = Pick<
 
 /**
  * A box that is neither measured nor touched, which in a browser lets it be a bare element. For
- * those two, take React Native's own.
+ * those two, take React Native's own. To hold an absolute child, or to lie over an absolute
+ * sibling, it needs `position: 'relative'`: a browser paints each positioned box apart.
  */
 export const View: ComponentType<ViewProps & { ref?: Ref<NativeView> }> = NativeView;

@@ -32,7 +32,7 @@ export function MailRow({ mail }: { mail: MailItem }) {
       leadingLabel={mail.isUnread ? t('inbox.unread') : undefined}
       leading={
         !isCramped && (
-          <View>
+          <View style={styles.sender}>
             <Avatar name={sender} />
             {mail.isUnread && <View style={styles.unread} />}
           </View>
@@ -43,6 +43,7 @@ export function MailRow({ mail }: { mail: MailItem }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  sender: { position: 'relative' },
   unread: {
     position: 'absolute',
     top: -2,

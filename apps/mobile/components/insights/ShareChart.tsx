@@ -38,6 +38,12 @@ export function ShareChart({ share }: { share: number }) {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
-  ring: { width: 104, height: 104, alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    position: 'relative',
+    width: 104,
+    height: 104,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -1,8 +1,9 @@
 import { QUADRANTS } from '@fourmost/core';
 import { space } from '@fourmost/theme';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { ScrollView } from '../common/ScrollView';
 import { View } from '../common/View';
 import { DragArea } from './drag/DragArea';
 import { QuadrantCard } from './QuadrantCard';

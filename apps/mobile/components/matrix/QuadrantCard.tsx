@@ -4,7 +4,6 @@ import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useNavigation } from '@react-navigation/native';
 import { memo, use, useDeferredValue, useMemo } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
 import { useSlots } from '../../hooks/useRecords';
 import { useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
@@ -15,8 +14,8 @@ import { slotsText } from '../common/SlotMeter';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { QuadrantGauge } from '../tasks/QuadrantGauge';
-import { TaskRow } from '../tasks/TaskRow';
 import { DragContext } from './drag/dragBoard';
+import { QuadrantRow } from './QuadrantRow';
 import { useQuadrantTasks } from './useQuadrantTasks';
 import { useRowsBelow } from './useRowsBelow';
 
@@ -35,7 +34,6 @@ export const QuadrantCard = memo(function QuadrantCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const board = use(DragContext);
-  const { isWide } = useLayout();
   const { count, limit } = useSlots(quadrant);
   const hasData = useAppSelector((state) => state.sync.hasData);
   const tasks = useQuadrantTasks(quadrant, projectId);
@@ -43,7 +41,7 @@ export const QuadrantCard = memo(function QuadrantCard({
   // Rows that only scrolling can show are drawn after the first frame.
   const mostRows = useDeferredValue(quadrant === 'LATER' ? laterRows : Infinity, laterRows - 2);
   const drawn = useMemo(() => tasks.slice(0, mostRows), [mostRows, tasks]);
-  const { below, footReach, onLayout, onScroll, onRowLayout } = useRowsBelow(
+  const { below, footReach, onLayout, onScroll, onRowMeasured } = useRowsBelow(
     drawn,
     tasks.length,
     size.touch,
@@ -77,14 +75,7 @@ export const QuadrantCard = memo(function QuadrantCard({
         contentContainerStyle={styles.rows}
       >
         {drawn.map((task) => (
-          <View
-            key={task.id}
-            style={styles.row}
-            onStartShouldSetResponderCapture={() => board?.press(task) ?? false}
-            onLayout={(event) => onRowLayout(task.id, event)}
-          >
-            <TaskRow task={task} compact={!isWide} oneLine={isWide} />
-          </View>
+          <QuadrantRow key={task.id} task={task} onMeasured={onRowMeasured} />
         ))}
         {tasks.length === 0 &&
           (hasData ? (
@@ -123,7 +114,6 @@ const useStyles = themedStyles((colors) => ({
   // The padding keeps the keyboard's focus from resting on a row under the foot.
   list: { flex: 1, ...(Platform.OS === 'web' && { scrollPaddingBottom: size.touch }) },
   rows: { flexGrow: 1 },
-  row: { borderBottomWidth: 1, borderColor: colors.divider },
   meaning: { marginVertical: 'auto', padding: space.lg },
   foot: {
     position: 'absolute',

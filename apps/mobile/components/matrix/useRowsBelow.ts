@@ -24,7 +24,17 @@ export function useRowsBelow(drawn: readonly { id: string }[], total: number, fo
     setFootReach(Math.max(footHeight, lastEdge ? viewport - lastEdge - PADDING + 1 : 0));
   }, [drawn, footHeight, total]);
 
-  useEffect(recount, [recount]);
+  const latestRecount = useRef(recount);
+  useEffect(() => {
+    latestRecount.current = recount;
+    recount();
+  }, [recount]);
+
+  // The same function for as long as the list lives, so that an edit draws no other row again.
+  const onRowMeasured = useCallback((id: string, height: number) => {
+    measured.current.heights.set(id, height);
+    latestRecount.current();
+  }, []);
 
   return {
     below,
@@ -37,9 +47,6 @@ export function useRowsBelow(drawn: readonly { id: string }[], total: number, fo
       measured.current.offset = nativeEvent.contentOffset.y;
       recount();
     },
-    onRowLayout(id: string, { nativeEvent }: LayoutChangeEvent) {
-      measured.current.heights.set(id, nativeEvent.layout.height);
-      recount();
-    },
+    onRowMeasured,
   };
 }

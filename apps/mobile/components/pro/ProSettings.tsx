@@ -5,7 +5,6 @@ import ExternalLink from '@lucide/icons/icons/external-link';
 import LockOpen from '@lucide/icons/icons/lock-open';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useDates } from '../../hooks/useDates';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePro } from '../../hooks/usePro';
@@ -16,6 +15,7 @@ import { failureText } from '../../locales/errorText';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
+import { Spinner } from '../common/Spinner';
 import { useBillingAnswer } from './useBillingAnswer';
 import { useCheckout } from './useCheckout';
 
@@ -71,7 +71,7 @@ export function ProSettings() {
       <ListRow
         icon={RotateCcw}
         title={t('pro.restore')}
-        trailing={busyWith && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
+        trailing={busyWith && <Spinner size={18} aria-label={t('common.loading')} />}
         onPress={restore}
       />
     </SettingsCard>

@@ -6,13 +6,14 @@ import {
   type ReviewSession,
 } from '@fourmost/core/review';
 import { space } from '@fourmost/theme';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AiFailure } from '../assistant/AiFailure';
 import { Button, ButtonRow } from '../common/Button';
 import { QuadrantChip } from '../common/QuadrantChip';
 import { Screen } from '../common/Screen';
+import { ScrollView } from '../common/ScrollView';
 import { SlotMeter } from '../common/SlotMeter';
 import { Text } from '../common/Text';
 import { View } from '../common/View';

@@ -1,9 +1,10 @@
 import { space } from '@fourmost/theme';
 import { Fragment, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { ScrollView } from '../common/ScrollView';
 import { Section } from '../common/Section';
 
 /** Drawing no more than this makes a key cost the same however much it finds. */
@@ -46,7 +47,7 @@ export function ResultsPage({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.page}
     >
       {children}

@@ -1,7 +1,7 @@
 import SearchX from '@lucide/icons/icons/search-x';
-import { ScrollView } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from '../common/EmptyState';
+import { ScrollView } from '../common/ScrollView';
 
 /** At the top and scrolling, because the keyboard takes half of the screen. */
 export function NoMatches() {

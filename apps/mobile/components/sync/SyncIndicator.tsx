@@ -9,7 +9,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { Chip } from '../common/Chip';
 import { View } from '../common/View';
-import { useSyncState } from './useSyncState';
+import { selectSyncState, useSyncState } from './useSyncState';
 
 /** Most edits are sent sooner than this, and should not make the screen jump. */
 const SLOW_MS = 3000;
@@ -25,11 +25,20 @@ function useHasLasted(isSo: boolean) {
   return hasLasted;
 }
 
+function SyncChip({ onPress }: { onPress(): void }) {
+  const { icon, title } = useSyncState();
+  return (
+    <View role="status" style={styles.quiet}>
+      <Chip icon={icon} color="muted" label={title} onPress={onPress} />
+    </View>
+  );
+}
+
 /** Nothing while all is well, a quiet chip while edits wait, and a banner when the user must act. */
 export function SyncIndicator() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { state, icon, title } = useSyncState();
+  const state = useAppSelector(selectSyncState);
   const isSlow = useHasLasted(state === 'sending');
   const count = useAppSelector(({ sync }) => sync.failures.length);
   const storageFailed = useAppSelector(({ sync }) => sync.storageFailed);
@@ -45,11 +54,7 @@ export function SyncIndicator() {
     return <Banner icon={CloudAlert} color="danger" message={message} onPress={open} />;
   }
   if (state === 'synced' || (state === 'sending' && !isSlow)) return null;
-  return (
-    <View role="status" style={styles.quiet}>
-      <Chip icon={icon} color="muted" label={title} onPress={open} />
-    </View>
-  );
+  return <SyncChip onPress={open} />;
 }
 
 // The chip's touch target reaches into the gaps around it.

@@ -12,7 +12,7 @@ const LOOKS = {
   unreachable: { icon: CloudOff, color: 'muted' },
 } as const;
 
-function selectState({ device, sync }: RootState): keyof typeof LOOKS {
+export function selectSyncState({ device, sync }: RootState): keyof typeof LOOKS {
   if (!device.online) return 'offline';
   if (sync.link !== 'reachable') return 'unreachable';
   return sync.unsent > 0 ? 'sending' : 'synced';
@@ -21,7 +21,7 @@ function selectState({ device, sync }: RootState): keyof typeof LOOKS {
 /** How sync stands, with its icon and words: "Offline · 3 edits unsent". */
 export function useSyncState() {
   const { t } = useTranslation();
-  const state = useAppSelector(selectState);
+  const state = useAppSelector(selectSyncState);
   const count = useAppSelector(({ sync }) => sync.unsent);
   const title = t(`sync.states.${state}.title`);
   return {

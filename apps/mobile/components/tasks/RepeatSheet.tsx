@@ -5,9 +5,10 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Card, RowCard } from '../common/Card';
 import { Chip, ChipRow } from '../common/Chip';
-import { OptionRow, SwitchRow } from '../common/ListRow';
+import { OptionRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Stepper } from '../common/Stepper';
+import { SwitchRow } from '../common/SwitchRow';
 import { isOnWorkdays, useRepeatText, WORKDAYS } from './useRepeatText';
 import { WeekdayPicker } from './WeekdayPicker';
 

@@ -12,9 +12,10 @@ import { useState } from 'react';
 import { useTranslation } from '../../hooks/useTranslation';
 import { RowCard } from '../common/Card';
 import { Chip, ChipRow } from '../common/Chip';
-import { ListRow, OptionRow, SwitchRow } from '../common/ListRow';
+import { ListRow, OptionRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
+import { SwitchRow } from '../common/SwitchRow';
 import { excerpt } from './excerpt';
 
 interface ColumnMappingProps {

@@ -1,7 +1,7 @@
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTranslation } from '../../hooks/useTranslation';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
-import { SwitchRow } from '../common/ListRow';
+import { SwitchRow } from '../common/SwitchRow';
 
 export function LockScreenTitlesRow() {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import CircleCheck from '@lucide/icons/icons/circle-check';
 import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AfterFirstFrame } from '../../components/common/AfterFirstFrame';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -90,10 +91,12 @@ export default function InsightsScreen() {
       <ChartCard name="share" isEmpty={share === null}>
         <ShareChart share={share ?? 0} />
       </ChartCard>
-      <ChartCard name="ages" isEmpty={open.length === 0}>
-        <AgeChart ages={ages} />
-        <TallyLegend tally={sumOf(ages)} />
-      </ChartCard>
+      <AfterFirstFrame>
+        <ChartCard name="ages" isEmpty={open.length === 0}>
+          <AgeChart ages={ages} />
+          <TallyLegend tally={sumOf(ages)} />
+        </ChartCard>
+      </AfterFirstFrame>
     </Screen>
   );
 }

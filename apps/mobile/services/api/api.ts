@@ -1,5 +1,5 @@
 import { ERRORS, Refusal, type ApiReply } from '@fourmost/core';
-import axios, { type AxiosRequestConfig } from 'axios';
+import { create, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
 const TIMEOUT_MS = 30_000;
 
@@ -15,11 +15,9 @@ export interface Api {
 }
 
 export function createApi(serverUrl: string): Api {
-  const http = axios.create({
-    baseURL: `${serverUrl}/api`,
-    timeout: TIMEOUT_MS,
-    validateStatus: () => true,
-  });
+  const defaults = { baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: () => true };
+  // Made for the first request, which the first screen does not wait for.
+  let http: AxiosInstance | undefined;
   let bearer: { token: string; onRejected?: () => void } | null = null;
 
   return {
@@ -32,7 +30,7 @@ export function createApi(serverUrl: string): Api {
     async request<T>(config: AxiosRequestConfig) {
       const sentWith = bearer;
       const headers = { ...config.headers, Authorization: sentWith && `Bearer ${sentWith.token}` };
-      const { data: reply } = await http
+      const { data: reply } = await (http ??= create(defaults))
         .request<ApiReply<T> | null>({ ...config, headers })
         .catch(() => ({ data: null }));
 

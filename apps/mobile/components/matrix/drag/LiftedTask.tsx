@@ -20,6 +20,7 @@ export function LiftedTask({ task, isStill }: { task: Task; isStill: boolean }) 
 
 const useStyles = themedStyles((colors) => ({
   card: {
+    position: 'relative',
     top: -RISE,
     left: -WIDTH / 2,
     width: WIDTH,
