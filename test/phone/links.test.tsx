@@ -1,5 +1,5 @@
+import { CONSENT_RETURN } from '@fourmost/core';
 import { randomUUID } from 'node:crypto';
-import { CONSENT_RETURN } from '@fourmost/core/mailbox';
 import { screen } from '@testing-library/react-native';
 import { taskIn } from '../browser/matrix';
 import { tap, type } from './gestures';

@@ -1,5 +1,5 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
-import { useIsInFront } from './useIsInFront';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef } from 'react';
 
 const APP_NAME = 'Fourmost';
 
@@ -11,15 +11,18 @@ function focusHeading(screen: HTMLElement) {
   heading.focus({ preventScroll: true });
 }
 
-/** Returns the way to call it off. */
-function afterPaint(work: () => void) {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const request = requestAnimationFrame(() => (timer = setTimeout(work)));
-  return () => {
-    cancelAnimationFrame(request);
-    clearTimeout(timer);
-  };
+function takeFocus(screen: HTMLElement, lastFocused: HTMLElement | undefined) {
+  const hasFocus = () => screen.contains(document.activeElement);
+  if (!screen.isConnected || hasFocus() || document.querySelector('[aria-modal]')) return;
+  // At each layout, Chrome searches the whole page for a place for a caret that has lost its field.
+  getSelection()?.removeAllRanges();
+  lastFocused?.focus({ preventScroll: true });
+  if (!hasFocus()) focusHeading(screen);
 }
+
+const afterPaint = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
+
+const isInFront = (navigation?: { isFocused(): boolean }) => navigation?.isFocused() ?? true;
 
 /**
  * Does for a screen that comes to the front what a browser does for a page: names the window, and
@@ -27,39 +30,24 @@ function afterPaint(work: () => void) {
  */
 export function useArrival(title: string | undefined) {
   const frame = useRef<HTMLElement>(null);
-  const lastFocused = useRef<HTMLElement>(null);
-  const isInFront = useIsInFront();
+  const navigation = use(NavigationContext);
 
   useEffect(() => {
-    if (isInFront) document.title = title ? `${title} · ${APP_NAME}` : APP_NAME;
-  }, [isInFront, title]);
-
-  useEffect(() => {
-    const screen = frame.current;
-    const remember = ({ target }: FocusEvent) => (lastFocused.current = target as HTMLElement);
-    screen?.addEventListener('focusin', remember);
-    return () => screen?.removeEventListener('focusin', remember);
-  }, []);
+    const nameWindow = () => (document.title = title ? `${title} · ${APP_NAME}` : APP_NAME);
+    if (isInFront(navigation)) nameWindow();
+    return navigation?.addListener('focus', nameWindow);
+  }, [navigation, title]);
 
   useEffect(() => {
     const screen = frame.current;
-    if (!isInFront || !screen) return;
+    if (!screen) return;
+    let lastFocused: HTMLElement | undefined;
+    screen.addEventListener('focusin', ({ target }) => (lastFocused = target as HTMLElement));
     // Moving the focus takes a while, and the screen can be seen without it.
-    return afterPaint(() => {
-      const hasFocus = () => screen.contains(document.activeElement);
-      if (hasFocus() || document.querySelector('[aria-modal]')) return;
-      lastFocused.current?.focus({ preventScroll: true });
-      if (!hasFocus()) focusHeading(screen);
-    });
-  }, [isInFront]);
-
-  useLayoutEffect(() => {
-    const screen = frame.current;
-    // Chrome searches the whole page for a place for a caret that has lost its field.
-    return () => {
-      if (screen?.contains(document.activeElement)) getSelection()?.removeAllRanges();
-    };
-  }, []);
+    const arrive = () => afterPaint(() => isInFront(navigation) && takeFocus(screen, lastFocused));
+    arrive();
+    return navigation?.addListener('focus', arrive);
+  }, [navigation]);
 
   return frame;
 }

@@ -11,7 +11,6 @@ import { isOpenTo, ROUTES } from './routes';
 import { SHORTCUTS } from './shortcuts';
 import { StackScreens } from './StackScreens';
 import { TabNavigator } from './TabNavigator';
-import { usePreloading } from './usePreloading';
 
 function StackLayout(props: StackLayoutProps) {
   const { state, navigation } = props;
@@ -30,7 +29,6 @@ function StackLayout(props: StackLayoutProps) {
 }
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
-  usePreloading(isSignedIn);
   const home = isSignedIn ? 'Tabs' : 'SignIn';
   const routes = Object.entries(ROUTES).filter(([name]) => isOpenTo(name, isSignedIn));
   return (

@@ -2,6 +2,7 @@ import { use, type ComponentType } from 'react';
 import { PlacementContext } from '../hooks/usePlacement';
 import { Tabs } from './navigators';
 import type { TabName } from './params';
+import { Rehearsal } from './Rehearsal';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -26,6 +27,7 @@ export function TabNavigator() {
           <Tabs.Screen key={name} name={name as TabName} component={screen as ComponentType} />
         ))}
       </Tabs.Navigator>
+      <Rehearsal />
     </PlacementContext>
   );
 }

@@ -68,7 +68,8 @@ export class Replica {
     ]);
     if (isDamaged || this.damageCount > 0) this.fetchAgain();
     this.hasHistory = !this.cache.hasUnreadHistory;
-    this.refresh(rows);
+    this.view.open(rows);
+    this.refresh([]);
     const { edits } = this.queue;
     if (!this.hasHistory && namesUnseenTask(edits, this.view)) await this.loadHistory();
     else this.view.draw(edits);

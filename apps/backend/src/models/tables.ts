@@ -1,4 +1,4 @@
-import { ENTITIES, ITEM_ENTITIES, type ItemEntity } from '@fourmost/core';
+import { ENTITIES, ITEM_ENTITIES, SCHEMAS, type ItemEntity } from '@fourmost/core';
 import { instantOf } from './json';
 
 export const columnOf = (field: string) => field.replace(/[A-Z]/g, '_$&').toLowerCase();
@@ -9,12 +9,7 @@ const selectField = (field: string) =>
 
 function describeTable(entity: ItemEntity) {
   const derived = entity === 'task' ? ['quadrant'] : [];
-  const fields = [
-    ...Object.keys(ENTITIES[entity].schema.shape),
-    ...derived,
-    'createdAt',
-    'updatedAt',
-  ];
+  const fields = [...Object.keys(SCHEMAS[entity].shape), ...derived, 'createdAt', 'updatedAt'];
   const selection = ['id', 'userId', ...fields].map(selectField).join(', ');
   return {
     name: ENTITIES[entity].plural,

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { Refusal } from '@fourmost/core';
+import { CONSENT_RETURN, Refusal } from '@fourmost/core';
 import {
-  CONSENT_RETURN,
   providerRefusal,
   type AuthorizeRequest,
   type ConsentPage,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { startTransition, useMemo, useState, type ReactNode } from 'react';
 import { useDoubleClickGuard } from '../../hooks/useDoubleClickGuard';
 import {
   FeedbackContext,
@@ -18,9 +18,7 @@ interface Asked {
 }
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
-  const [latestNotice, setNotice] = useState<(Notice & { serial: number }) | null>(null);
-  // The change is drawn first, and the snackbar that tells of it a frame later.
-  const notice = useDeferredValue(latestNotice);
+  const [notice, setNotice] = useState<(Notice & { serial: number }) | null>(null);
   const [[asked], setQuestions] = useState<Asked[]>([]);
   useDoubleClickGuard();
 
@@ -30,7 +28,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         setQuestions((waiting) => [...waiting, { question, resolve }]),
       );
     return {
-      notify: (next) => setNotice((shown) => ({ ...next, serial: (shown?.serial ?? 0) + 1 })),
+      // The change is drawn first, and the snackbar that tells of it a frame later.
+      notify: (next) =>
+        startTransition(() =>
+          setNotice((shown) => ({ ...next, serial: (shown?.serial ?? 0) + 1 })),
+        ),
       confirm: ask,
       confirmLater: ask,
     };
@@ -47,7 +49,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         {children}
         <NoticeBar
           notice={notice}
-          onDismiss={() => setNotice((shown) => (shown === notice ? null : shown))}
+          onDismiss={() => setNotice((shown) => (shown?.serial === notice?.serial ? null : shown))}
         />
         {asked &&
           ('full' in asked.question ? (

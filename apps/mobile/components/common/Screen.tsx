@@ -32,7 +32,8 @@ export function Screen({
   scrolls = true,
   isOnlyRead,
   width = 'page',
-  ...header
+  actions,
+  exit,
 }: ScreenProps) {
   const ref = useArrival(title);
   const fieldInSight = useFieldInSight();
@@ -56,7 +57,7 @@ export function Screen({
       style={[styles.fill, frame]}
     >
       <AboveKeyboard style={styles.fill}>
-        {title !== undefined && <ScreenHeader title={title} {...header} />}
+        {title !== undefined && <ScreenHeader title={title} actions={actions} exit={exit} />}
         {scrolls ? (
           <ScrollView
             {...fieldInSight}

@@ -8,13 +8,9 @@ export function SearchField(
   props: TextFieldProps & { value: string; onChangeText(text: string): void },
 ) {
   const { t } = useTranslation();
+  const { onChangeText } = props;
   const clear = (
-    <IconButton
-      icon={X}
-      color="muted"
-      label={t('common.clear')}
-      onPress={() => props.onChangeText('')}
-    />
+    <IconButton icon={X} color="muted" label={t('common.clear')} onPress={() => onChangeText('')} />
   );
   return (
     <TextField

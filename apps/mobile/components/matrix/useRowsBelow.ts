@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /** A row whose text is all in sight counts as seen, even if its padding is cut. */
@@ -18,10 +18,12 @@ export function useRowsBelow(drawn: readonly { id: string }[], total: number, fo
     const bottoms = drawn.map(({ id }) => (bottom += heights.get(id) ?? footHeight));
     const allFit = drawn.length === total && bottom <= viewport;
     const whole = bottoms.filter((edge) => edge <= viewport - footHeight);
-    setBelow(allFit ? 0 : total - whole.length);
     // At rest the foot reaches up to the last whole row, so that no row shows cut in half.
     const lastEdge = offset < 1 ? whole.at(-1) : undefined;
-    setFootReach(Math.max(footHeight, lastEdge ? viewport - lastEdge - PADDING + 1 : 0));
+    startTransition(() => {
+      setBelow(allFit ? 0 : total - whole.length);
+      setFootReach(Math.max(footHeight, lastEdge ? viewport - lastEdge - PADDING + 1 : 0));
+    });
   }, [drawn, footHeight, total]);
 
   const latestRecount = useRef(recount);

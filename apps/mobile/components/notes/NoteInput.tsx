@@ -1,25 +1,21 @@
 import type { NoteDraft } from '@fourmost/core/drafts';
 import { space, tint, typography } from '@fourmost/theme';
-import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useDraftState } from './useNoteDraft';
+import { useInputText } from './useInputText';
 
 /** A whole page to write on. It alone is drawn again for a key. */
 export function NoteInput({ draft }: { draft: NoteDraft }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const text = useDraftState(draft, 'text');
-  const [end] = useState({ start: text.length, end: text.length });
+  const text = useInputText(draft);
   return (
     <TextInput
-      value={text}
+      {...text}
       onChangeText={(typed) => draft.type(typed)}
       multiline
       autoFocus
-      // Phones start at the end by themselves. A browser would start before the title.
-      selection={Platform.OS === 'web' ? end : undefined}
       aria-label={t('projects.note.title')}
       placeholder={t('projects.note.prompt')}
       placeholderTextColor={colors.muted}

@@ -2,7 +2,7 @@ import { deleting, updating, type Step } from '@fourmost/core';
 import { size, space } from '@fourmost/theme';
 import Check from '@lucide/icons/icons/check';
 import X from '@lucide/icons/icons/x';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
@@ -14,7 +14,7 @@ import { View } from '../common/View';
 import { Ring } from './Ring';
 import { StepField } from './StepField';
 
-export function StepRow({ step: { id, title, done } }: { step: Step }) {
+export const StepRow = memo(function StepRow({ step: { id, title, done } }: { step: Step }) {
   const { t } = useTranslation();
   const save = useSave();
   const { haptics } = useServices();
@@ -72,7 +72,7 @@ export function StepRow({ step: { id, title, done } }: { step: Step }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -66,7 +66,9 @@ export function TaskForm({ title, draftName, initialValues, onSave }: TaskFormPr
       footer={<Button label={t('common.save')} onPress={form.submit} />}
     >
       <TitleField
-        {...form.text('title')}
+        value={values.title}
+        error={form.errors.title}
+        onChangeText={(typed) => set({ title: typed })}
         phrases={phrases}
         onDismiss={dismiss}
         autoFocus={initialValues.title === ''}

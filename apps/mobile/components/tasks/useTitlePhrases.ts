@@ -1,6 +1,6 @@
 import { readTitle, type Phrase } from '@fourmost/core/capture';
 import { createSelector } from '@reduxjs/toolkit';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useToday } from '../../hooks/useDates';
 import { useLocale } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
@@ -18,9 +18,11 @@ export function useTitlePhrases(title: string, initialTitle: string) {
   const [dismissed, setDismissed] = useState<string[]>([]);
   const wordsOf = ({ start, end }: Phrase) => title.slice(start, end);
 
+  // The first reading builds the grammar. That is done between the first frame and the first key.
+  const isRead = useDeferredValue(true, false) || title !== initialTitle;
   const found = useMemo(
-    () => (title === initialTitle ? [] : readTitle(title, { locale, today, projects })),
-    [initialTitle, locale, projects, title, today],
+    () => (isRead ? readTitle(title, { locale, today, projects }) : []),
+    [isRead, locale, projects, title, today],
   );
   // A "tomorrow" in a saved title or a mail's subject meant another day.
   const phrases = found.filter(

@@ -6,7 +6,7 @@ export interface ProjectParams {
   UnfiledNotes: undefined;
   /** With `newIn`, a project's id or `unfiled`, the note is created when it is first typed in. */
   Note: { id: string; newIn?: string };
-  Search: undefined;
+  Search: { q?: string } | undefined;
 }
 
 export const projectRoutes: Routes<ProjectParams> = {

@@ -3,7 +3,7 @@ import CheckCheck from '@lucide/icons/icons/check-check';
 import ListChecks from '@lucide/icons/icons/list-checks';
 import Plus from '@lucide/icons/icons/plus';
 import X from '@lucide/icons/icons/x';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
@@ -23,6 +23,9 @@ import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
+/** The others, one for each project, are drawn after the first frame. */
+const FILTERS_IN_SIGHT = 4;
+
 function toggled(ids: ReadonlySet<string> | null, id: string) {
   const next = new Set(ids);
   if (!next.delete(id)) next.add(id);
@@ -35,6 +38,7 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
   const { isCramped } = useLayout();
   const tasks = useQuadrantTasks(quadrant, projectId);
   const { filters, chosen, choose, shown } = useTaskFilters(tasks);
+  const mostFilters = useDeferredValue(Infinity, FILTERS_IN_SIGHT);
   const [selectedIds, select] = useState<ReadonlySet<string> | null>(null);
   const toggle = useCallback((id: string) => select((ids) => toggled(ids, id)), []);
   // Only what the filter shows is acted on.
@@ -78,7 +82,7 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
       {filters.length > 0 && (
         <ScrollView horizontal style={styles.filters} contentContainerStyle={styles.chips}>
           <Chip label={t('common.all')} selected={!chosen} onPress={() => choose(null)} />
-          {filters.map(({ id, label }) => (
+          {filters.slice(0, mostFilters).map(({ id, label }) => (
             <Chip key={id} label={label} selected={id === chosen?.id} onPress={() => choose(id)} />
           ))}
         </ScrollView>

@@ -8,11 +8,12 @@ import { View } from '../../components/common/View';
 import { SearchResults } from '../../components/search/SearchResults';
 import { useTerms } from '../../hooks/useMatches';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { ScreenProps } from '../../navigation/params';
 
 /** Holds the query, so that a key does not draw the screen's frame again. */
-function Finder() {
+function Finder({ initialQuery = '' }: { initialQuery?: string }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const terms = useTerms(query);
   return (
     <>
@@ -31,11 +32,11 @@ function Finder() {
   );
 }
 
-export default function SearchScreen() {
+export default function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   return (
     <Screen title={t('search.title')} scrolls={false}>
-      <Finder />
+      <Finder initialQuery={route.params?.q} />
     </Screen>
   );
 }

@@ -1,9 +1,5 @@
-import {
-  asProviderReason,
-  CONSENT_RETURN,
-  providerRefusal,
-  type ExchangeRequest,
-} from '@fourmost/core/mailbox';
+import { CONSENT_RETURN } from '@fourmost/core';
+import { asProviderReason, providerRefusal, type ExchangeRequest } from '@fourmost/core/mailbox';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { ConsentRequest, ConsentWindow } from './inbox';

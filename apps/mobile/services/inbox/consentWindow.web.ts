@@ -1,4 +1,4 @@
-import { CONSENT_RETURN } from '@fourmost/core/mailbox';
+import { CONSENT_RETURN } from '@fourmost/core';
 import type { ConsentWindow } from './inbox';
 
 const windowName = 'fourmost-consent';

@@ -1,5 +1,5 @@
 export * from './applyEdits';
-export * from './deriveId';
+export { deriveId } from './deriveId';
 export * from './Draft';
 export * from './intents';
 export { linksIn } from './links';

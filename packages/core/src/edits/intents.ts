@@ -1,5 +1,4 @@
 import {
-  ENTITIES,
   groupOf,
   valuesOf,
   type AnyRecord,
@@ -8,6 +7,7 @@ import {
   type ItemEntity,
   type Values,
 } from '../schemas/entities';
+import { SCHEMAS } from '../schemas/records';
 
 /** What the user asked for. The device's queue makes it an edit by adding ids and times. */
 export interface Intent {
@@ -46,7 +46,7 @@ export const deleting = (entity: ItemEntity, id: string): Intent => ({
 
 /** The fields of a record that an edit can set. */
 export function editableFields(entity: Entity, record: AnyRecord): Values {
-  const names = Object.keys(ENTITIES[entity].schema.shape);
+  const names = Object.keys(SCHEMAS[entity].shape);
   return Object.fromEntries(names.map((name) => [name, valuesOf(record)[name]]));
 }
 

@@ -1,20 +1,21 @@
 import type { z } from 'zod';
 import { parseOrRefuse } from '../api/errors';
-import { ENTITIES, ENTITY_NAMES, type Entity, type Values } from '../schemas/entities';
+import { ENTITIES, type Entity, type Values } from '../schemas/entities';
 import { instant } from '../schemas/fields';
+import { SCHEMAS } from '../schemas/records';
 
-const byEntity = (derive: (schema: z.ZodObject) => z.ZodObject) =>
-  Object.fromEntries(ENTITY_NAMES.map((name) => [name, derive(ENTITIES[name].schema)])) as Record<
-    Entity,
-    z.ZodObject
-  >;
+/** Each is derived at its first use, so that a first edit does not wait for all of them. */
+function byEntity(derive: (schema: z.ZodObject) => z.ZodObject) {
+  const derived: Partial<Record<Entity, z.ZodObject>> = {};
+  return (entity: Entity) => (derived[entity] ??= derive(SCHEMAS[entity]));
+}
 
-const CREATE_SCHEMAS = byEntity((schema) => schema.extend({ createdAt: instant.optional() }));
-const UPDATE_SCHEMAS = byEntity((schema) => schema.partial());
+const createSchemaOf = byEntity((schema) => schema.extend({ createdAt: instant.optional() }));
+const updateSchemaOf = byEntity((schema) => schema.partial());
 
 /** Every field of a new record, cleaned. Fields that no edit may set are dropped. */
 export const parseCreate = (entity: Entity, fields: Values): Values =>
-  parseOrRefuse(CREATE_SCHEMAS[entity], { ...ENTITIES[entity].defaults, ...fields });
+  parseOrRefuse(createSchemaOf(entity), { ...ENTITIES[entity].defaults, ...fields });
 
 export const parseUpdate = (entity: Entity, fields: Values): Values =>
-  parseOrRefuse(UPDATE_SCHEMAS[entity], fields);
+  parseOrRefuse(updateSchemaOf(entity), fields);

@@ -3,9 +3,6 @@ import { instant, requiredLine } from '../schemas/fields';
 import { DAY_MS } from '../time/days';
 import { MAIL_PROVIDERS, RECENT_MAIL_COUNT, type MailboxScope, type MailProvider } from './items';
 
-/** The only two places that the server hands a code to: a path of its own, and the phone app. */
-export const CONSENT_RETURN = { web: '/mailbox/return', app: 'fourmost://mailbox/return' } as const;
-
 const MAX_SPAN_DAYS = 31;
 
 const provider = z.enum(MAIL_PROVIDERS);

@@ -1,26 +1,7 @@
 import type { z } from 'zod';
 import type { Quadrant } from '../matrix/quadrants';
-import {
-  activityFields,
-  contactFields,
-  noteFields,
-  projectFields,
-  stepFields,
-  suggestionFields,
-  taskFields,
-} from './records';
-import { userFields, type User } from './user';
-
-const SCHEMAS = {
-  user: userFields,
-  project: projectFields,
-  contact: contactFields,
-  task: taskFields,
-  step: stepFields,
-  note: noteFields,
-  activity: activityFields,
-  suggestion: suggestionFields,
-};
+import type { SCHEMAS } from './records';
+import type { User } from './user';
 
 export type Entity = keyof typeof SCHEMAS;
 /** What an account holds many of: every entity but the user. */
@@ -69,7 +50,6 @@ export interface Link {
 interface EntityRules {
   /** The name of its route and of its table. */
   plural: string;
-  schema: z.ZodObject;
   /** What a create may leave out. */
   defaults: Values;
   links: readonly Link[];
@@ -84,23 +64,20 @@ interface EntityRules {
 
 /** Drives the device, the server and the API fake. Parents come before their children. */
 export const ENTITIES: Record<Entity, EntityRules> = {
-  user: { plural: 'users', schema: SCHEMAS.user, defaults: {}, links: [] },
+  user: { plural: 'users', defaults: {}, links: [] },
   project: {
     plural: 'projects',
-    schema: SCHEMAS.project,
     defaults: { status: 'ACTIVE' },
     links: [],
   },
   contact: {
     plural: 'contacts',
-    schema: SCHEMAS.contact,
     defaults: { company: null, email: null, phone: null },
     links: [],
     needsPro: () => true,
   },
   task: {
     plural: 'tasks',
-    schema: SCHEMAS.task,
     defaults: {
       notes: null,
       important: false,
@@ -129,13 +106,11 @@ export const ENTITIES: Record<Entity, EntityRules> = {
   },
   step: {
     plural: 'steps',
-    schema: SCHEMAS.step,
     defaults: { done: false, position: 0 },
     links: [{ field: 'taskId', to: ['task'], onDelete: 'delete' }],
   },
   note: {
     plural: 'notes',
-    schema: SCHEMAS.note,
     defaults: { projectId: null, conflictOf: null },
     links: [
       { field: 'projectId', to: ['project'], onDelete: 'unlink' },
@@ -145,14 +120,12 @@ export const ENTITIES: Record<Entity, EntityRules> = {
   },
   activity: {
     plural: 'activities',
-    schema: SCHEMAS.activity,
     defaults: {},
     links: [{ field: 'contactId', to: ['contact'], onDelete: 'delete' }],
     needsPro: () => true,
   },
   suggestion: {
     plural: 'suggestions',
-    schema: SCHEMAS.suggestion,
     defaults: { taskId: null, payload: {}, state: 'PROPOSED', failure: null },
     links: [{ field: 'taskId', to: ['task'], onDelete: 'unlink' }],
     groups: [['state', 'failure']],

@@ -15,6 +15,7 @@ import {
   requiredLine,
   wholeNumber,
 } from './fields';
+import { userFields } from './user';
 
 export const repeatRule = z.object({
   unit: z.enum(['day', 'week', 'month', 'year']),
@@ -103,3 +104,14 @@ export const suggestionFields = z.object({
     })
     .nullable(),
 });
+
+export const SCHEMAS = {
+  user: userFields,
+  project: projectFields,
+  contact: contactFields,
+  task: taskFields,
+  step: stepFields,
+  note: noteFields,
+  activity: activityFields,
+  suggestion: suggestionFields,
+};

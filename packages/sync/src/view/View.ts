@@ -20,6 +20,8 @@ export class View {
   private readonly covered = new Map<string, RowId>();
   /** Rows touched since the listener last heard, as it knows them. */
   private readonly untold = new Map<string, Row>();
+  /** Until then every row is new to the listener, and noting each would slow the start. */
+  private hasTold = false;
 
   constructor(
     private readonly userId: string,
@@ -49,6 +51,11 @@ export class View {
     return drawn.effects;
   }
 
+  /** Before anything is drawn. */
+  open(cachedRows: readonly Row[]) {
+    for (const row of cachedRows) this.index.put(row);
+  }
+
   /** Shows these rows as the cache now has them, unless queued edits cover them. */
   refresh(ids: readonly RowId[]) {
     for (const row of ids) {
@@ -66,7 +73,8 @@ export class View {
   }
 
   tell(listener: SyncListener) {
-    const changed: Row[] = [];
+    const changed = this.hasTold ? [] : this.index.rows.filter(({ record }) => record);
+    this.hasTold = true;
     for (const known of this.untold.values()) {
       const row = this.index.get(known.entity, known.id) ?? { ...known, record: null };
       if (!sameValue(known.record, row.record)) changed.push(row);
@@ -80,7 +88,7 @@ export class View {
 
   private show({ entity, id }: RowId, row: Row | undefined) {
     const key = rowKey(entity, id);
-    if (!this.untold.has(key)) {
+    if (this.hasTold && !this.untold.has(key)) {
       this.untold.set(key, this.index.get(entity, id) ?? { entity, id, record: null });
     }
     if (row) this.index.put(row);

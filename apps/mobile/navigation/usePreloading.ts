@@ -1,2 +1,0 @@
-/** A phone has every screen's code at hand. */
-export function usePreloading(_isSignedIn: boolean) {}
