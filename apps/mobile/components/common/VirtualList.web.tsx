@@ -54,7 +54,7 @@ export function VirtualList<T extends { id: string }>({
   return (
     <div ref={scroller} style={SCROLLER}>
       <View style={contentStyle}>
-        <div ref={list.measureElement} data-index={0}>
+        <div ref={list.measureElement} data-index={0} className="view">
           {header}
         </div>
         <div style={undrawn}>
