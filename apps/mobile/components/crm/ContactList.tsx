@@ -74,7 +74,7 @@ export function ContactList({ contacts }: { contacts: readonly Contact[] }) {
       <LongList
         items={ordered}
         header={isCramped ? <View style={styles.orders}>{orders}</View> : null}
-        // Recycled rows would keep their old order for the keyboard and screen readers.
+        // A phone's recycled rows would keep their old order for screen readers.
         key={order + query}
         headingOf={headingOf}
         renderRow={renderRow}

@@ -1,20 +1,22 @@
 import { startTransition, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Display, { AstRenderer, renderRules } from 'react-native-markdown-display';
 import { View } from '../common/View';
 import { markdownIt, pagesOf } from './parse';
 import { rules } from './rules';
 import { useMarkdownStyles } from './styles';
 
-/** Fills the tallest window. A longer text shows this much before the rest is parsed. */
-const OPENING_LENGTH = 6000;
 const PAGES_PER_STEP = 2;
+const AREA_OF_A_LETTER = 160;
 
 /** The top of a long text shows at once, and the rest follows without holding up a tap. */
 export default function MarkdownPages({ children: text }: { children: string }) {
   const styles = useMarkdownStyles();
   const renderer = useMemo(() => new AstRenderer({ ...renderRules, ...rules }, styles), [styles]);
   const [steps, setSteps] = useState(1);
-  const source = steps === 1 ? text.slice(0, OPENING_LENGTH) : text;
+  const { width, height } = useWindowDimensions();
+  // A windowful shows before the rest is parsed.
+  const source = steps === 1 ? text.slice(0, (width * height) / AREA_OF_A_LETTER) : text;
   const pages = useMemo(() => pagesOf(source), [source]);
   const isWhole = source === text && steps * PAGES_PER_STEP >= pages.length;
 

@@ -3,7 +3,7 @@ import CheckCheck from '@lucide/icons/icons/check-check';
 import ListChecks from '@lucide/icons/icons/list-checks';
 import Plus from '@lucide/icons/icons/plus';
 import X from '@lucide/icons/icons/x';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
@@ -15,6 +15,7 @@ import { Screen } from '../../components/common/Screen';
 import { View } from '../../components/common/View';
 import { SelectionBar } from '../../components/matrix/SelectionBar';
 import { useQuadrantTasks } from '../../components/matrix/useQuadrantTasks';
+import { useSelection } from '../../components/matrix/useSelection';
 import { useTaskFilters } from '../../components/matrix/useTaskFilters';
 import { QuadrantGauge } from '../../components/tasks/QuadrantGauge';
 import { SelectableTaskRow, TaskRow } from '../../components/tasks/TaskRow';
@@ -26,12 +27,6 @@ import type { ScreenProps } from '../../navigation/params';
 /** The others, one for each project, are drawn after the first frame. */
 const FILTERS_IN_SIGHT = 4;
 
-function toggled(ids: ReadonlySet<string> | null, id: string) {
-  const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
-  return next;
-}
-
 export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadrant'>) {
   const { t } = useTranslation();
   const { quadrant, projectId } = route.params;
@@ -39,10 +34,7 @@ export default function QuadrantScreen({ route, navigation }: ScreenProps<'Quadr
   const tasks = useQuadrantTasks(quadrant, projectId);
   const { filters, chosen, choose, shown } = useTaskFilters(tasks);
   const mostFilters = useDeferredValue(Infinity, FILTERS_IN_SIGHT);
-  const [selectedIds, select] = useState<ReadonlySet<string> | null>(null);
-  const toggle = useCallback((id: string) => select((ids) => toggled(ids, id)), []);
-  // Only what the filter shows is acted on.
-  const selected = selectedIds && shown.filter(({ id }) => selectedIds.has(id));
+  const { selectedIds, selected, select, toggle } = useSelection(shown);
   useAndroidBack(() => select(null), selected !== null);
 
   const actions = selected ? (

@@ -26,9 +26,11 @@ function tallied<Period extends { since: string }>(
   instantOf: (task: Task) => string | null,
 ) {
   const groups = periods.map((period) => ({ ...period, tally: perQuadrant(() => 0) }));
+  const earliest = periods.at(-1)?.since ?? '';
   for (const task of tasks) {
     const instant = instantOf(task);
-    const group = instant && groups.find(({ since }) => instant >= since);
+    if (!instant || instant < earliest) continue;
+    const group = groups.find(({ since }) => instant >= since);
     if (group) group.tally[task.quadrant] += 1;
   }
   return groups;

@@ -37,7 +37,7 @@ export function watchPointerDrags(surface: HTMLElement, { onLift, onMove, onRele
   }
 
   function release(event: PointerEvent) {
-    if (event.pointerId === press?.pointerId) end(pointOf(event));
+    if (event.pointerId === press?.pointerId) end(isDragging ? pointOf(event) : null);
   }
 
   function end(point: Point | null) {
