@@ -1,6 +1,7 @@
 import { EMAIL } from './emails';
 import { OTHER_FIGURE } from './figures';
 import { ODD_PHONE, PHONE } from './phones';
+import { isAsLongAsPhone, SPELLED_NUMBER } from './spelledNumbers';
 
 const PLACEHOLDER = /\[(?:phone|email) \d+\]/gi;
 
@@ -17,7 +18,12 @@ export function createMask() {
   };
 
   const hidePhones = (text: string) =>
-    text.replace(PHONE, hiding('phone')).replace(ODD_PHONE, hiding('phone'));
+    text
+      .replace(PHONE, hiding('phone'))
+      .replace(ODD_PHONE, hiding('phone'))
+      .replace(SPELLED_NUMBER, (words) =>
+        isAsLongAsPhone(words) ? hiding('phone')(words) : words,
+      );
 
   return {
     hide: (text: string) =>

@@ -9,14 +9,6 @@ const PHONE_WORD =
   /tel(?:[eé]fono?)?|(?:tele)?phone|puh(?:elin)?|tfno?|tlf|m[oó][bv]ile?|handy|fax/;
 const PHONE_LABEL = pattern`${WORD_START}${PHONE_WORD}(?:\.?[ \-]?(?:nro?|num(?:ber|mer|ero)))?[.: ]{1,3}`;
 
-const DIGIT_WORD = anyOf(
-  /zero|oh|one|two|three|four|five|six|seven|eight|nine|double/,
-  /nolla|yksi|kaksi|kolme|neljä|viisi|kuusi|seitsemän|kahdeksan|yhdeksän/,
-  /noll|ett|två|tre|fyra|fem|sex|sju|åtta|nio/,
-  /null|eins|zwei|zwo|drei|vier|fünf|sechs|sieben|acht|neun/,
-  /cero|uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve/,
-);
-
 /**
  * Seven digits or more, however they are grouped. No country's numbering plan is asked: a
  * mistyped number is private too, and whatever is masked by mistake comes back in the reply.
@@ -28,5 +20,4 @@ export const ODD_PHONE = anyOf(
   pattern`${WORD_START}(?:\+\d|0)(?:(?:, |${GAP})\d){6,}`,
   pattern`${WORD_START}${OPENING}0[1-9]${NEXT_DIGIT}{4}`,
   pattern`(?=\d)(?<=${PHONE_LABEL})\d${NEXT_DIGIT}{4,}`,
-  pattern`${WORD_START}${DIGIT_WORD}(?:[ ,\-]{1,2}${DIGIT_WORD}${WORD_END}){6,}`,
 );

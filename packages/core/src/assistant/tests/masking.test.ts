@@ -35,6 +35,12 @@ test.each([
   '040, 123, 4567',
   'nolla neljä nolla yksi kaksi kolme neljä viisi',
   'seis uno dos, tres cuatro cinco, seis siete tres',
+  'five five five, twelve thirty-four',
+  'eight hundred, eighteen sixty-two',
+  'nolla neljäkymmentä, kaksitoista kolmekymmentäneljä viisi',
+  'noll sjuttio, tolv trettiofyra femtiosex',
+  'null dreißig, einundzwanzig dreizehn siebenundsechzig',
+  'seiscientos doce, treinta y cuatro, veintiséis, diecisiete',
   'matti.meikäläinen(a)yritys.fi',
   'anna @ example.fi',
   'anna [at] example [dot] com',
@@ -103,6 +109,8 @@ test.each([
   'Buy tickets at vr.fi',
   'Lunch @ 12.30, 2@3.50',
   'one or two, three at most',
+  'two hundred and fifty-five chairs by twenty twenty-seven',
+  'dreihundertvierundzwanzig',
 ])('%s goes out unchanged', (text) => {
   expect(createMask().hide(text)).toBe(text);
 });
