@@ -2,6 +2,23 @@ import type { SignedIn } from '@fourmost/core';
 import type { Page } from '@playwright/test';
 import { storedPreferences } from '../support/storedPreferences';
 
+export const putInStorage = (page: Page, entry: { database: string; key: string; value: string }) =>
+  page.evaluate(
+    ({ database, key, value }) =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open(database);
+        opening.addEventListener('upgradeneeded', () =>
+          opening.result.createObjectStore('entries'),
+        );
+        opening.addEventListener('success', () => {
+          const writing = opening.result.transaction('entries', 'readwrite');
+          writing.objectStore('entries').put(value, key);
+          writing.addEventListener('complete', () => resolve(null));
+        });
+      }),
+    entry,
+  );
+
 /** Leaves the browser as an earlier sign-in would. */
 export async function rememberSignIn(
   page: Page,
@@ -15,21 +32,5 @@ export async function rememberSignIn(
     { database: 'fourmost', key, value },
   ];
   await page.goto(`${serverUrl}/health`);
-  for (const entry of entries) {
-    await page.evaluate(
-      ({ database, key, value }) =>
-        new Promise((resolve) => {
-          const opening = indexedDB.open(database);
-          opening.addEventListener('upgradeneeded', () =>
-            opening.result.createObjectStore('entries'),
-          );
-          opening.addEventListener('success', () => {
-            const writing = opening.result.transaction('entries', 'readwrite');
-            writing.objectStore('entries').put(value, key);
-            writing.addEventListener('complete', () => resolve(null));
-          });
-        }),
-      entry,
-    );
-  }
+  for (const entry of entries) await putInStorage(page, entry);
 }

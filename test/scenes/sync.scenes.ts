@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { creating } from '@fourmost/core';
+import { putInStorage } from '../browser/device';
 import { expect, setOffline } from '../browser/fixtures';
 import { button, field, taskIn, taskRow, tasksIn } from '../browser/matrix';
 import { breakStorage } from '../browser/sync';
@@ -48,6 +49,16 @@ export default [
       await page.evaluate(breakStorage, 'put' as const);
       await server.apply(account, tasksIn('LATER', 1));
       await expect(button(page, t('sync.storage.title'))).toBeVisible();
+    },
+  },
+  {
+    name: 'sync-unreadable',
+    async reach({ page, account, t }) {
+      const key = `user.${account.user.id}.sync.queue:0`;
+      await putInStorage(page, { database: 'fourmost', key, value: '{"format":1,"da' });
+      await page.reload();
+      await button(page, t('sync.unreadable.title')).click();
+      await expect(button(page, t('common.discard'))).toBeVisible();
     },
   },
   {

@@ -28,6 +28,8 @@ export interface SyncStatus {
   failures: readonly FailedSave[];
   /** A write to the device's storage failed and has not succeeded since. */
   storageFailed: boolean;
+  /** Unsent edits lie in storage, damaged. Each start tries them again. */
+  hasUnreadable: boolean;
   /** False on a new device until the first reply has arrived. */
   hasData: boolean;
   /** Whether finished tasks have been read from storage. */
@@ -79,6 +81,7 @@ export interface SyncEngine {
   /** Queues a failure again, as it was or as `revised`, with the `seen` that it had. */
   retry(failureId: string, revised?: Save): SaveOutcome;
   discard(failureId: string): void;
+  discardUnreadable(): void;
   /** Ends syncing. Once it resolves, the engine writes nothing more to storage. */
   stop(): Promise<void>;
 }

@@ -62,6 +62,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       link: loop.link,
       failures: replica.failures.list,
       storageFailed: store.hasFailed,
+      hasUnreadable: replica.queue.hasUnreadable,
       hasData: replica.bookmark.place.version !== null,
       hasHistory: replica.hasHistory,
     };
@@ -98,6 +99,10 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     retry: (id, revised) => (phase === 'open' ? saver.retry(id, revised) : refused('UNAVAILABLE')),
     discard(failureId) {
       replica.failures.remove(failureId);
+      device.publish();
+    },
+    discardUnreadable() {
+      replica.queue.discardUnreadable();
       device.publish();
     },
     async stop() {

@@ -93,13 +93,18 @@ describe.each([
     },
   );
 
-  test('in the queue holds up no other save, and is not overwritten', async () => {
+  test('in the queue holds up no other save, and is reported and kept until the user discards it', async () => {
     const [a] = await new World().offlinePair();
     for (const task of newTasks(3)) a.save(saveOf(task));
     await restartWithDamage(a, 'queue');
     await a.sync();
     expect(a.all('task').map(({ title }) => title)).toEqual(['Task 2', 'Task 3']);
     expect(keysUnder(a, 'queue')).toHaveLength(1);
+    expect(a.status.hasUnreadable).toBe(true);
+
+    a.engine.discardUnreadable();
+    await settle();
+    expect([a.status.hasUnreadable, keysUnder(a, 'queue')]).toEqual([false, []]);
   });
 });
 

@@ -9,6 +9,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { Chip } from '../common/Chip';
 import { View } from '../common/View';
+import { UnreadableBanner } from './UnreadableBanner';
 import { selectSyncState, useSyncState } from './useSyncState';
 
 /** Most edits are sent sooner than this, and should not make the screen jump. */
@@ -42,6 +43,7 @@ export function SyncIndicator() {
   const isSlow = useHasLasted(state === 'sending');
   const count = useAppSelector(({ sync }) => sync.failures.length);
   const storageFailed = useAppSelector(({ sync }) => sync.storageFailed);
+  const hasUnreadable = useAppSelector(({ sync }) => sync.hasUnreadable);
   const open = () => navigation.navigate('Sync');
 
   if (storageFailed) {
@@ -53,6 +55,7 @@ export function SyncIndicator() {
     const message = t('sync.failed.count', { count });
     return <Banner icon={CloudAlert} color="danger" message={message} onPress={open} />;
   }
+  if (hasUnreadable) return <UnreadableBanner />;
   if (state === 'synced' || (state === 'sending' && !isSlow)) return null;
   return <SyncChip onPress={open} />;
 }

@@ -7,6 +7,7 @@ const initialState: SyncStatus = {
   link: 'reachable',
   failures: [],
   storageFailed: false,
+  hasUnreadable: false,
   hasData: false,
   hasHistory: false,
 };

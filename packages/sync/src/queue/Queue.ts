@@ -21,6 +21,7 @@ export const fitsOneRequest = (edits: readonly Edit[]) => splitForRequests(edits
 /** Saves that the server has not answered, oldest first. Each is stored once, under its own key. */
 export class Queue {
   editCount = 0;
+  private readonly unreadable: number[] = [];
   private saves = new Set<QueuedSave>();
   private lowest = 0;
   private next = 0;
@@ -29,6 +30,10 @@ export class Queue {
 
   get edits() {
     return [...this.saves].flatMap((save) => save.edits);
+  }
+
+  get hasUnreadable() {
+    return this.unreadable.length > 0;
   }
 
   /** An entry that cannot be read is left where it is: unlike a row, it cannot be fetched again. */
@@ -43,7 +48,12 @@ export class Queue {
     numbers.forEach((number, index) => {
       const entry = entries[index];
       if (entry) this.hold({ ...entry, number });
+      else this.unreadable.push(number);
     });
+  }
+
+  discardUnreadable() {
+    for (const number of this.unreadable.splice(0)) this.store.remove(PREFIX + number);
   }
 
   add(edits: readonly Edit[]) {
