@@ -67,3 +67,9 @@ test('offline, one search finds "Hämäläinen" in every kind of record', async 
   await button(page, 'Back').click();
   await expect(query).toHaveValue('agreed minutes');
 });
+
+test('an address can hold the words to search for', async ({ page, openApp }) => {
+  const intents = [taskIn('PLAN', 'Call supplier'), taskIn('PLAN', 'Book the ferry')];
+  await openApp({ intents, path: '/search?q=ferry%20book' });
+  await expect(page.getByRole('link')).toHaveText([/^Book the ferry/]);
+});

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { useShortcuts } from '../hooks/useShortcuts';
+import { useAppSelector } from '../hooks/useStore';
 import { Stack } from './navigators';
 import type { StackLayoutProps } from './Panes';
 import type { StackParams } from './params';
@@ -14,7 +15,8 @@ import { TabNavigator } from './TabNavigator';
 
 function StackLayout(props: StackLayoutProps) {
   const { state, navigation } = props;
-  const offered = SHORTCUTS.filter(({ screen }) => state.routeNames.includes(screen));
+  const areOn = useAppSelector(({ preferences }) => preferences.shortcuts);
+  const offered = SHORTCUTS.filter(({ screen }) => areOn && state.routeNames.includes(screen));
   useShortcuts({
     ...Object.fromEntries(
       offered.map(({ key, screen }) => [

@@ -1,4 +1,5 @@
 import { space } from '@fourmost/theme';
+import { useAppSelector } from '../../hooks/useStore';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SHORTCUTS } from '../../navigation/shortcuts';
@@ -9,6 +10,7 @@ import { View } from './View';
 export function ShortcutHints() {
   const { t } = useTranslation();
   const styles = useStyles();
+  if (!useAppSelector(({ preferences }) => preferences.shortcuts)) return null;
   return (
     <View role="list" aria-label={t('common.shortcuts')} style={styles.hints}>
       {SHORTCUTS.map(({ key, label }) => (

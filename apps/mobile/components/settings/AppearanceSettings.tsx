@@ -1,11 +1,13 @@
 import { updating } from '@fourmost/core';
 import { space } from '@fourmost/theme';
+import Keyboard from '@lucide/icons/icons/keyboard';
 import Languages from '@lucide/icons/icons/languages';
 import Moon from '@lucide/icons/icons/moon';
 import Palette from '@lucide/icons/icons/palette';
 import Smartphone from '@lucide/icons/icons/smartphone';
 import Sun from '@lucide/icons/icons/sun';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useUser } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -15,6 +17,7 @@ import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { SettingsCard } from '../common/SettingsCard';
+import { SwitchRow } from '../common/SwitchRow';
 import { AccentPicker } from './AccentPicker';
 import { ChoiceRow } from './ChoiceRow';
 import { LanguageSheet } from './LanguageSheet';
@@ -31,6 +34,7 @@ export function AppearanceSettings() {
   const save = useSave();
   const user = useUser();
   const chosenTheme = useAppSelector((state) => state.preferences.theme);
+  const hasShortcuts = useAppSelector((state) => state.preferences.shortcuts);
   const [isPickingLanguage, setPickingLanguage] = useState(false);
 
   return (
@@ -54,6 +58,14 @@ export function AppearanceSettings() {
           ))}
         </ChoiceRow>
         <AccentPicker />
+        {Platform.OS === 'web' && (
+          <SwitchRow
+            icon={Keyboard}
+            title={t('common.shortcuts')}
+            isOn={hasShortcuts}
+            onChange={(shortcuts) => dispatch(preferencesChanged({ shortcuts }))}
+          />
+        )}
       </SettingsCard>
       {isPickingLanguage && (
         <LanguageSheet

@@ -17,6 +17,8 @@ export interface Preferences {
   reviewReminder: boolean;
   reminderHour: number;
   lockScreenTitles: boolean;
+  /** Speech input would set single keys off by accident. */
+  shortcuts: boolean;
 }
 
 const initialState: Preferences = {
@@ -30,6 +32,7 @@ const initialState: Preferences = {
   reviewReminder: false,
   reminderHour: 9,
   lockScreenTitles: false,
+  shortcuts: true,
 };
 
 export const preferencesSlice = createSlice({
