@@ -1,31 +1,49 @@
 import { anyOf, pattern, WORD_END, WORD_START } from './patterns';
 
-const DIGIT_WORD = anyOf(
-  /zero|oh|one|two|three|four|five|six|seven|eight|nine|double/,
-  /nolla|yksi|kaksi|kolme|neljä|viisi|kuusi|seitsemän|kahdeksan|yhdeksän/,
-  /noll|ett|två|tre|fyra|fem|sex|sju|åtta|nio/,
-  /null|eins|ein(?=und|hundert)|zwei|zwo|drei|vier|fünf|sechs|sieben|acht|neun/,
-  /cero|uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve/,
+const DIGIT = anyOf(
+  /zero|oh|nought|one|two|three|four|five|six|seven|eight|nine|double/,
+  /nolla|yksi?|kaksi?|kolme|neljä|viisi?|kuusi?|seitsemän|seiska|kahdeksan|kasi|yhdeksän|ysi/,
+  /noll|ett|(?<=tjugo|tio)en|två|tre|fyra|fem|sex|sju|åtta|nio/,
+  /null|eins|ein(?=und|hundert|tausend)|zwei|zwo|drei|vier|fünf|sechs|sieben|acht|neun/,
+  /cero|uno|d[oó]s|tr[eé]s|cuatro|cinco|s[eé]is|siete|ocho|nueve/,
 );
 
-/** Only what a digit word and an ending do not spell: "sixty" is "six" and "ty". */
-const TWO_DIGIT_WORD = anyOf(
-  /ten|eleven|twelve|(?:thir|fif|eigh)(?:teen|ty)|twenty|forty|hundred/,
-  /kymmenen|sataa?/,
-  /elva|tolv|(?:tret|fjor|sjut|ar|nit)ton|tjugo|(?:tret|fyr|sjut|åt|nit)tio|(?<!\p{L})tio|hundra/u,
-  /elf|zwölf|(?:sech|sieb)(?:zehn|zig)|zwanzig|drei(?:ß|ss)ig|(?<!\p{L})zehn|hundert/u,
-  /diez|once|doce|trece|catorce|quince|dieciséis|veinte|veintid[oó]s|veintitr[eé]s|veintiséis/,
-  /(?:trei|cuare|cincue|sese|sete|oche|nove)nta|cien(?:tos?)?|(?:quini|seteci|noveci)entos/,
+const TEEN = anyOf(
+  pattern`${DIGIT}(?:teen|toista|ton|zehn)|dieci${DIGIT}`,
+  /ten|eleven|twelve|(?:thir|fif|eigh)teen|triple|kymmenen/,
+  /tio|elva|tolv|(?:tret|fjor|sjut|ar|nit)ton/,
+  /zehn|elf|zwölf|(?:sech|sieb)zehn|diez|once|doce|trece|catorce|quince/,
 );
-const TENS_AFFIX = /(?<=\p{L})(?:teen|ty|toista|kymmentä|ton|tio|zehn|zig)|dieci|veinti(?![dt])/u;
 
-const PART = anyOf(TWO_DIGIT_WORD, DIGIT_WORD, TENS_AFFIX);
-const JOINT = /und| (?:and|y) |[ ,\-]{0,2}/;
+const TENS = anyOf(
+  pattern`${DIGIT}(?:ty|kymmentä|kyt|tio|zig)`,
+  /(?:twen|thir|for|fif|eigh)ty|tjugo|(?:tret|fyr|sjut|åt|nit)tio/,
+  /(?:zwan|sech|sieb)zig|drei(?:ß|ss)ig|veint[ei]|(?:trei|cuare|cincue|sese|sete|oche|nove)nta/,
+);
+
+const TWO_DIGITS = pattern`${DIGIT}und${TENS}|${TEEN}|${TENS}(?:(?: y |[ \-])?${DIGIT}${WORD_END})?`;
+
+const multiplesOf = (word: RegExp) =>
+  pattern`(?:${DIGIT} ?)?${word}(?:(?: and | )?${TWO_DIGITS}|(?: and )?${DIGIT})?`;
+
+const HUNDRED = /hundred|sataa?|hundra|hundert|(?:sete|nove)?cien(?:tos?)?|quinientos/;
+const THREE_DIGITS = multiplesOf(HUNDRED);
+const FOUR_DIGITS = multiplesOf(
+  pattern`(?:thousand|tuhat(?:ta)?|tusen|tausend|mil)(?: ?(?:${DIGIT} ?)?${HUNDRED})?`,
+);
+
+/** One number below 10,000. The group that matches tells how many digits it has. */
+const NUMBER = pattern`${WORD_START}(?:(${FOUR_DIGITS})|(${THREE_DIGITS})|(${TWO_DIGITS})|${DIGIT})${WORD_END}`;
+
 const LEAST_DIGITS = 7;
 
-/** Number words in a row, as a transcript spells them. */
-export const SPELLED_NUMBER = pattern`${WORD_START}${PART}(?:${JOINT}${PART}){3,}${WORD_END}`;
+/** Numbers in a row, as a transcript spells them. */
+export const SPELLED_NUMBER = pattern`(?=\p{L})(?:[ ,.\-–]{0,3}${NUMBER})+`;
 
-/** Errs towards too many digits: whatever is masked by mistake comes back in the reply. */
-export const isAsLongAsPhone = (spelled: string) =>
-  (spelled.match(PART)?.length ?? 0) + (spelled.match(TWO_DIGIT_WORD)?.length ?? 0) >= LEAST_DIGITS;
+export function isAsLongAsPhone(spelled: string) {
+  let digits = 0;
+  for (const [, four, three, two] of spelled.matchAll(NUMBER)) {
+    digits += four ? 4 : three ? 3 : two ? 2 : 1;
+  }
+  return digits >= LEAST_DIGITS;
+}

@@ -36,6 +36,12 @@ test.each([
   'nolla neljä nolla yksi kaksi kolme neljä viisi',
   'seis uno dos, tres cuatro cinco, seis siete tres',
   'five five five, twelve thirty-four',
+  'Four one five. Five five five. Twelve thirty-four',
+  'five five five – twelve thirty-four',
+  'triple five, one two three four',
+  'five five five, two thousand',
+  'noll åtta, tjugoett, trettioen, arton, nitton',
+  'nolla neljä nolla, yks kaks kolme, neljä viis kuus seiska',
   'eight hundred, eighteen sixty-two',
   'nolla neljäkymmentä, kaksitoista kolmekymmentäneljä viisi',
   'noll sjuttio, tolv trettiofyra femtiosex',
@@ -110,7 +116,13 @@ test.each([
   'Lunch @ 12.30, 2@3.50',
   'one or two, three at most',
   'two hundred and fifty-five chairs by twenty twenty-seven',
-  'dreihundertvierundzwanzig',
+  'due March twenty-five, twenty twenty-seven',
+  'between ten thirty and eleven fifteen',
+  'between two hundred and fifty and three hundred euros',
+  'den femte maj tjugohundratjugosju',
+  'entre ciento cincuenta y doscientos euros',
+  'neunzehnhundertneunundneunzig',
+  'two thousand five hundred euros',
 ])('%s goes out unchanged', (text) => {
   expect(createMask().hide(text)).toBe(text);
 });
