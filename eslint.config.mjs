@@ -18,6 +18,11 @@ const barrels = {
   allowTypeImports: true,
   message: 'Import the one icon, function or weight: the barrel adds megabytes.',
 };
+const ownHooks = {
+  regex: '^react-i18next$',
+  importNames: ['useTranslation'],
+  message: 'Take it from hooks/useTranslation.',
+};
 const layers = (...names) => ({
   regex: `^(\\.\\./)+(${names.join('|')})(/|$)`,
   message: 'Imports point one way: screens, components, hooks, store, services, packages.',
@@ -26,7 +31,9 @@ const layers = (...names) => ({
 const forbid = (files, ...patterns) => ({
   files,
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [standIns, barrels, ...patterns] }] },
+  rules: {
+    'no-restricted-imports': ['error', { patterns: [standIns, barrels, ownHooks, ...patterns] }],
+  },
 });
 
 export default defineConfig(

@@ -80,25 +80,27 @@ test('a long list scrolls to its last row, and keeps its place under another scr
   await expect(taskRow(page, 'Idea 274')).toBeFocused();
 });
 
-test('the screens that are rehearsed after a start neither show nor act', async ({
-  page,
-  openApp,
-}) => {
-  const requests: string[] = [];
-  page.on('request', (request) =>
-    requests.push(`${new URL(request.url()).pathname} ${request.postDataJSON()?.edits}`),
-  );
-  const lastOneLoads = page.waitForRequest(/ContactScreen/);
-  await openApp({ pro: true, sample: true });
-  await lastOneLoads;
+for (const pro of [false, true]) {
+  test(`rehearsed screens neither show nor act, ${pro ? 'with' : 'without'} Pro`, async ({
+    page,
+    openApp,
+  }) => {
+    const requests: string[] = [];
+    page.on('request', (request) =>
+      requests.push(`${new URL(request.url()).pathname} ${request.postDataJSON()?.edits}`),
+    );
+    const lastOneLoads = page.waitForRequest(/ContactScreen/);
+    await openApp({ pro, sample: true });
+    await lastOneLoads;
 
-  await expect(page.locator('[role=main]')).toHaveCount(1);
-  await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
-  await expect(page).toHaveURL('/');
-  expect(new Set(requests.filter((request) => request.startsWith('/api')))).toEqual(
-    new Set(['/api/sync ']),
-  );
-});
+    await expect(page.locator('[role=main]')).toHaveCount(1);
+    await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
+    await expect(page).toHaveURL('/');
+    expect(new Set(requests.filter((request) => request.startsWith('/api')))).toEqual(
+      new Set(['/api/sync ']),
+    );
+  });
+}
 
 test('single-key shortcuts can be turned off', async ({ page, openApp }) => {
   await openApp({ path: '/settings' });

@@ -1,9 +1,11 @@
+// Its styles would otherwise enter the page at the first tap.
 import './covered';
 import { useNavigation } from '@react-navigation/native';
 import { Activity, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { Markdown } from '../components/markdown/Markdown';
+import { Upgrade } from '../components/pro/ProGate';
 import { useGetState } from '../hooks/useStore';
 import type { RootState } from '../store/rootReducer';
 import { selectOpenTasks } from '../store/selectors/records';
@@ -28,6 +30,7 @@ function partsFor(state: RootState, navigation: object): Part[] {
     [ROUTES.Quadrant?.screen, opened({ quadrant: 'LATER' })],
     [ROUTES.Due?.screen],
     [ROUTES.Review?.screen, opened()],
+    [state.records.user?.isPro ? undefined : Upgrade],
     [TABS.Inbox.screen, opened()],
     [TABS.Projects.screen, opened()],
     [TABS.Crm.screen, opened()],
@@ -69,6 +72,8 @@ export function Rehearsal() {
             <CrashGuard>
               <Drawn {...props} />
             </CrashGuard>
+            {/* A part may draw nothing of its own. */}
+            <i />
           </Activity>,
         );
         await untilDrawnOn(stage);

@@ -69,7 +69,7 @@ export class Replica {
     if (isDamaged || this.damageCount > 0) this.fetchAgain();
     this.hasHistory = !this.cache.hasUnreadHistory;
     this.view.open(rows);
-    this.refresh([]);
+    this.refreshUser();
     const { edits } = this.queue;
     if (!this.hasHistory && namesUnseenTask(edits, this.view)) await this.loadHistory();
     else this.view.draw(edits);
@@ -132,8 +132,12 @@ export class Replica {
     this.device.publish();
   }
 
-  private refresh(rows: readonly Change[]) {
+  private refreshUser() {
     this.view.refresh([{ entity: 'user', id: this.bookmark.place.user.id }]);
+  }
+
+  private refresh(rows: readonly Change[]) {
+    this.refreshUser();
     this.view.refresh(rows);
   }
 

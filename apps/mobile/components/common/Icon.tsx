@@ -17,7 +17,7 @@ const PEN = {
 export const drawIcon = ({ node }: LucideIconData, size: number, stroke: Color) =>
   createElement(
     svgElement('svg'),
-    { ...PEN, width: size, height: size, stroke },
+    { ...PEN, width: size, height: size, stroke, color: stroke },
     node.map(([tag, attributes]) => createElement(svgElement(tag), attributes)),
   );
 

@@ -1,6 +1,7 @@
 import '../../locales/i18n';
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-imports -- the one subscriber
 import { useTranslation } from 'react-i18next';
 import { TranslationContext } from '../../hooks/useTranslation';
 

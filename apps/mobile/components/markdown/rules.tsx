@@ -133,7 +133,6 @@ export const rules: RenderRules = {
   em: emphasis,
   s: emphasis,
   inline: (_node, children) => children,
-  textgroup: (_node, children) => children,
   text: (node, _children, parents) =>
     openingOf(parents[2]) === node ? node.content.replace(TICK_BOX, '') : node.content,
   softbreak: () => '\n',

@@ -11,7 +11,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/params';
 
 /** Holds the query, so that a key does not draw the screen's frame again. */
-function Finder({ initialQuery = '' }: { initialQuery?: string }) {
+function Finder({ initialQuery }: { initialQuery: string }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(initialQuery);
   const terms = useTerms(query);
@@ -36,7 +36,7 @@ export default function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   return (
     <Screen title={t('search.title')} scrolls={false}>
-      <Finder initialQuery={route.params?.q} />
+      <Finder initialQuery={String(route.params?.q ?? '')} />
     </Screen>
   );
 }
