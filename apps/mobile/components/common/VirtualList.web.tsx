@@ -1,15 +1,7 @@
-import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, type CSSProperties } from 'react';
-import { Dimensions } from 'react-native';
+import { memo, useEffect, useRef, type CSSProperties, type KeyboardEvent } from 'react';
+import { useRowsInSight } from './useRowsInSight';
 import { View } from './View';
 import type { VirtualListProps } from './VirtualList';
-
-const USUAL_ROW_HEIGHT = 72;
-const USUAL_SHARE_OF_WINDOW = 0.75;
-const ROWS_AHEAD = 4;
-
-/** The header is place 0. It is always drawn, so that it keeps its state. */
-const withHeader = (range: Range) => [...new Set([0, ...defaultRangeExtractor(range)])];
 
 const Row = memo(function Row({
   renderItem,
@@ -30,37 +22,29 @@ export function VirtualList<T extends { id: string }>({
   contentStyle,
   query,
 }: VirtualListProps<T>) {
-  'use no memo';
   const scroller = useRef<HTMLDivElement>(null);
-  const list = useVirtualizer({
-    count: items.length + 1,
-    getScrollElement: () => scroller.current,
-    getItemKey: useCallback((place: number) => items[place - 1]?.id ?? place, [items]),
-    estimateSize: (place) => (place > 0 || header ? USUAL_ROW_HEIGHT : 0),
-    initialRect: { width: 0, height: Dimensions.get('window').height * USUAL_SHARE_OF_WINDOW },
-    overscan: useDeferredValue(ROWS_AHEAD, 0),
-    rangeExtractor: withHeader,
-  });
+  const { rows, measureRow, goToEnd, room } = useRowsInSight(scroller, items, !!header);
   useEffect(() => {
-    if (list.scrollOffset) list.scrollToOffset(0);
-  }, [list, query]);
+    const list = scroller.current;
+    return () => list?.scrollTo({ top: 0 });
+  }, [query]);
 
-  const [head, ...rows] = list.getVirtualItems();
-  const undrawn = {
-    paddingTop: rows[0] && head && rows[0].start - head.end,
-    paddingBottom: list.getTotalSize() - ((rows.at(-1) ?? head)?.end ?? 0),
-  };
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== 'End') return;
+    event.preventDefault();
+    goToEnd();
+  }
 
   return (
-    <div ref={scroller} style={SCROLLER}>
+    <div ref={scroller} tabIndex={-1} onKeyDown={onKeyDown} style={SCROLLER}>
       <View style={contentStyle}>
-        <div ref={list.measureElement} data-index={0} className="view">
+        <div ref={measureRow} data-index={0} className="view">
           {header}
         </div>
-        <div style={undrawn}>
-          {rows.map(({ key, index }) => (
-            <div key={key} ref={list.measureElement} data-index={index}>
-              <Row item={items[index - 1]} index={index - 1} renderItem={renderItem} />
+        <div style={{ ...room, boxSizing: 'border-box' }}>
+          {rows.map(({ key, place }) => (
+            <div key={key} ref={measureRow} data-index={place}>
+              <Row item={items[place - 1]} index={place - 1} renderItem={renderItem} />
             </div>
           ))}
         </div>
