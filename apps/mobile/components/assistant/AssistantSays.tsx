@@ -2,7 +2,7 @@ import { BRAND, radius, space } from '@fourmost/theme';
 import Sparkles from '@lucide/icons/icons/sparkles';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { drawIcon } from '../common/Icon';
+import { drawIcon } from '../common/drawIcon';
 import { Spinner } from '../common/Spinner';
 import { Text } from '../common/Text';
 import { View } from '../common/View';

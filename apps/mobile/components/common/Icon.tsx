@@ -1,25 +1,8 @@
-import type { Color, ColorName } from '@fourmost/theme';
+import type { ColorName } from '@fourmost/theme';
 import type { LucideIconData } from '@lucide/icons';
-import { createElement, memo } from 'react';
+import { memo } from 'react';
 import { useColors } from '../../hooks/useTheme';
-import { svgElement } from './svgElement';
-
-const PEN = {
-  viewBox: '0 0 24 24',
-  fill: 'none',
-  strokeWidth: 2,
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-  style: { flexShrink: 0 },
-  'aria-hidden': true,
-};
-
-export const drawIcon = ({ node }: LucideIconData, size: number, stroke: Color) =>
-  createElement(
-    svgElement('svg'),
-    { ...PEN, width: size, height: size, stroke, color: stroke },
-    node.map(([tag, attributes]) => createElement(svgElement(tag), attributes)),
-  );
+import { drawIcon } from './drawIcon';
 
 interface IconProps {
   icon: LucideIconData;

@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useEffect, useRef, type RefObject } from
 import { Dimensions } from 'react-native';
 
 const USUAL_ROW_HEIGHT = 72;
-const USUAL_SHARE_OF_WINDOW = 0.75;
+const USUAL_SHARE_OF_WINDOW = 0.6;
 const ROWS_AHEAD = 8;
 
 /** The header is place 0. It is always drawn, so that it keeps its state. */
