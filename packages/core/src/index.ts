@@ -24,12 +24,10 @@ export * from './schemas/problems';
 export {
   activityFields,
   contactFields,
-  noteFields,
   projectFields,
   repeatRule,
   SCHEMAS,
   stepFields,
-  suggestionFields,
   taskFields,
   type RepeatRule,
 } from './schemas/records';

@@ -59,7 +59,7 @@ export const projectFields = z.object({
   status: z.enum(['ACTIVE', 'CLOSED']),
 });
 
-export const noteFields = z.object({
+const noteFields = z.object({
   projectId: id.nullable(),
   body: longText(NOTES_MAX),
   /** The task or note whose text this one lost to. */

@@ -1,4 +1,4 @@
-import { anyOf, pattern, WORD_END, WORD_START } from './patterns';
+import { anyOf, pattern, WORD_START } from './patterns';
 
 /** Any space or dash, and the invisible marks that come along when a number is copied. */
 const GAP = /[\p{Zs}\p{Pd}\p{Cf}\t()./·•−_*\\]{0,4}/u;
