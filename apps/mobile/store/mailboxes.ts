@@ -1,4 +1,4 @@
-import type { Mailboxes } from '../services/inbox/Mailboxes';
+import { Mailboxes } from '../services/inbox/Mailboxes';
 import { connectionsChanged } from './slices/inboxSlice';
 import type { AppThunk } from './thunk';
 
@@ -11,14 +11,12 @@ export const openMailboxes =
     if (!account) return undefined;
     const opening =
       opened.get(account) ??
-      import('../services/inbox/Mailboxes').then(({ Mailboxes }) =>
-        Mailboxes.open({
-          services,
-          userId: account.userId,
-          isSignedIn: () => runtime.account === account,
-          onChange: (connections) => dispatch(connectionsChanged(connections)),
-        }),
-      );
+      Mailboxes.open({
+        services,
+        userId: account.userId,
+        isSignedIn: () => runtime.account === account,
+        onChange: (connections) => dispatch(connectionsChanged(connections)),
+      });
     opened.set(account, opening);
     opening.catch(() => opened.delete(account));
     return opening;

@@ -33,7 +33,13 @@ export function CardSlice({
   return (
     <View
       {...rest}
-      style={[styles.card, !isFirst && styles.continued, !isLast && styles.continuing, style]}
+      style={[
+        styles.card,
+        !isFirst && styles.continued,
+        !isLast && styles.continuing,
+        !isFirst && !isLast && styles.cornerless,
+        style,
+      ]}
     />
   );
 }
@@ -50,5 +56,6 @@ const useStyles = themedStyles((colors) => ({
   tucked: { marginTop: -1 },
   divided: { borderTopWidth: 1, borderColor: colors.divider },
   continued: { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopColor: colors.divider },
+  cornerless: { overflow: 'visible' },
   continuing: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
 }));

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     overflowX: 'hidden',
     overflowY: 'auto',
+    willChange: 'scroll-position',
   } as ViewStyle,
   barless: { scrollbarWidth: 'none' } as ViewStyle,
 });

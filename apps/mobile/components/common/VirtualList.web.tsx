@@ -43,7 +43,7 @@ export function VirtualList<T extends { id: string }>({
         </div>
         <div style={{ ...room, boxSizing: 'border-box' }}>
           {rows.map(({ key, place }) => (
-            <div key={key} ref={measureRow} data-index={place}>
+            <div key={key} ref={measureRow} data-index={place} style={ROW}>
               <Row item={items[place - 1]} index={place - 1} renderItem={renderItem} />
             </div>
           ))}
@@ -54,10 +54,14 @@ export function VirtualList<T extends { id: string }>({
   );
 }
 
+/** Lets the browser keep a row's painting while others come and go. */
+const ROW: CSSProperties = { contain: 'content' };
+
 const SCROLLER: CSSProperties = {
   flex: 1,
   overflow: 'hidden auto',
   contain: 'strict',
+  willChange: 'scroll-position',
   // The virtualizer itself keeps the rows in place when one above them changes height.
   overflowAnchor: 'none',
 };

@@ -9,7 +9,8 @@ const PEN = {
   strokeWidth: 2,
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
-  style: { flexShrink: 0 },
+  // No icon leaves its box, and a browser paints whatever it clips apart.
+  style: { flexShrink: 0, overflow: 'visible' },
   'aria-hidden': true,
 };
 

@@ -26,11 +26,9 @@ function tallied<Period extends { since: string }>(
   instantOf: (task: Task) => string | null,
 ) {
   const groups = periods.map((period) => ({ ...period, tally: perQuadrant(() => 0) }));
-  const earliest = periods.at(-1)?.since ?? '';
   for (const task of tasks) {
     const instant = instantOf(task);
-    if (!instant || instant < earliest) continue;
-    const group = groups.find(({ since }) => instant >= since);
+    const group = instant && groups.find(({ since }) => instant >= since);
     if (group) group.tally[task.quadrant] += 1;
   }
   return groups;
@@ -42,7 +40,11 @@ export function finishedByWeek(finished: readonly Task[], today: Day) {
     const monday = addDays(mondayOf(today), -7 * back);
     return { monday, since: startOf(monday) };
   });
-  return tallied(weeks, finished, (task) =>
+  // `finished` has the most recent first.
+  const end = finished.findIndex(({ completedAt }) =>
+    weeks.every(({ since }) => (completedAt ?? '') < since),
+  );
+  return tallied(weeks, end < 0 ? finished : finished.slice(0, end), (task) =>
     task.status === 'DONE' ? task.completedAt : null,
   ).reverse();
 }
