@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
+import { isInFront } from './useIsInFront';
 
 const APP_NAME = 'Fourmost';
 
@@ -21,8 +22,6 @@ function takeFocus(screen: HTMLElement, lastFocused: HTMLElement | undefined) {
 }
 
 const afterPaint = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
-
-const isInFront = (navigation?: { isFocused(): boolean }) => navigation?.isFocused() ?? true;
 
 /**
  * Does for a screen that comes to the front what a browser does for a page: names the window, and

@@ -1,6 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
 
+export const isInFront = (navigation?: { isFocused(): boolean }) => navigation?.isFocused() ?? true;
+
 /** Whether the screen around the caller has the focus. Unlike `useIsFocused`, it works outside one. */
 export function useIsInFront() {
   const navigation = use(NavigationContext);
@@ -14,5 +16,5 @@ export function useIsInFront() {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribe, () => isInFront(navigation));
 }

@@ -52,7 +52,7 @@ const untilDrawnOn = (stage: Node) =>
   });
 
 /**
- * A screen's first drawing takes twice as long as any later one, so the everyday screens get theirs
+ * A screen's first drawing can take twice as long as its next, so the everyday screens get theirs
  * ahead of the first tap. They are outside the page, run no effects and give way to any input.
  */
 export function Rehearsal() {

@@ -1,6 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ComponentType } from 'react';
-import { StyleSheet } from 'react-native';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { useAppSelector } from '../hooks/useStore';
@@ -47,7 +46,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           {children}
         </CrashGuard>
       )}
-      screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      screenOptions={{ headerShown: false }}
     >
       {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
       {routes.map(([name, { screen }]) => (
@@ -62,5 +61,3 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
     </Stack.Navigator>
   );
 }
-
-const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -21,6 +21,7 @@ const clampTo = (lines: number) =>
     } as TextStyle,
   }).clamp);
 
+/** Not memoised: the cache would cost more than the drawing. */
 export function BareText({
   style,
   numberOfLines,

@@ -12,7 +12,7 @@ interface Sequence {
   longer?: WeakMap<object, Sequence>;
 }
 
-/** The page's style sheet gives these classes React Native's defaults. */
+/** The page's style sheet gives views and text React Native's defaults. A span inherits. */
 const BASES = { view: {}, text: {}, span: {} } satisfies Record<string, Sequence>;
 
 function follow(sequence: Sequence, style: unknown): Sequence {

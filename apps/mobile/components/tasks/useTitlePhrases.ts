@@ -1,7 +1,8 @@
 import { readTitle, type Phrase } from '@fourmost/core/capture';
 import { createSelector } from '@reduxjs/toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useToday } from '../../hooks/useDates';
+import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import { useLocale } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectorOfAll } from '../../store/selectors/records';
@@ -19,7 +20,7 @@ export function useTitlePhrases(title: string, initialTitle: string) {
   const wordsOf = ({ start, end }: Phrase) => title.slice(start, end);
 
   // The first reading builds the grammar. That is done between the first frame and the first key.
-  const isRead = useDeferredValue(true, false) || title !== initialTitle;
+  const isRead = useIsPastFirstFrame() || title !== initialTitle;
   const found = useMemo(
     () => (isRead ? readTitle(title, { locale, today, projects }) : []),
     [isRead, locale, projects, title, today],

@@ -1,0 +1,3 @@
+import { useDeferredValue } from 'react';
+
+export const useIsPastFirstFrame = () => useDeferredValue(true, false);
